@@ -1,0 +1,5 @@
+export type HapticKind = 'impact' | 'success';
+
+export interface HapticsService {
+  playHaptic(kind: HapticKind): void;
+}
