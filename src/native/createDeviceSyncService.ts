@@ -1,0 +1,17 @@
+import type {DeviceSyncService} from '../services/DeviceSyncService';
+import NativeDeviceSync from './specs/NativeDeviceSync';
+
+export function createDeviceSyncService(): DeviceSyncService {
+  return {
+    publishSnapshot: snapshotJson =>
+      NativeDeviceSync.publishSnapshot(snapshotJson),
+    readInbox: maxFileCount => NativeDeviceSync.readInbox(maxFileCount),
+    deleteInboxFiles: fileNames => NativeDeviceSync.deleteInboxFiles(fileNames),
+    quarantineInboxFiles: fileNames =>
+      NativeDeviceSync.quarantineInboxFiles(fileNames),
+    onInboxChange(handler) {
+      const subscription = NativeDeviceSync.onInboxChange(handler);
+      return () => subscription.remove();
+    },
+  };
+}
