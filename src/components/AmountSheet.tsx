@@ -1,0 +1,104 @@
+import {useFormik} from 'formik';
+import {useEffect} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {MAX_AMOUNT} from '../../common/limits';
+import {parseAmount} from '../domain/amount';
+import {formatAmount, formatAmountInput} from '../utils/formatNumber';
+import {BottomSheet} from './BottomSheet';
+import {Button} from './Button';
+import {TextField} from './TextField';
+
+interface AmountSheetProps {
+  visible: boolean;
+  title: string;
+  submitLabel: string;
+  decimalSeparator: string;
+  label?: string;
+  hint?: string;
+  unit?: string;
+  initialAmount?: number;
+  allowZero?: boolean;
+  autoFocus?: boolean;
+  /** The sheet keeps its text until `visible` is false, so a failed save loses nothing. */
+  onSubmit: (amount: number) => Promise<unknown> | void;
+  onClose: () => void;
+  /** Shown between the input and the submit button. */
+  children?: ReactNode;
+}
+
+function getAmountError(
+  amount: number | null,
+  allowZero: boolean,
+): string | undefined {
+  if (amount === null) {
+    return 'Enter a number with up to three decimals.';
+  }
+  if (amount <= 0 && !allowZero) {
+    return 'Enter an amount greater than 0.';
+  }
+  if (amount < 0) {
+    return 'Enter 0 or more.';
+  }
+  if (amount > MAX_AMOUNT) {
+    return `Enter ${formatAmount(MAX_AMOUNT)} or less.`;
+  }
+  return undefined;
+}
+
+export function AmountSheet({
+  visible,
+  title,
+  submitLabel,
+  decimalSeparator,
+  label = 'Amount',
+  hint,
+  unit,
+  initialAmount,
+  allowZero = false,
+  autoFocus = true,
+  onSubmit,
+  onClose,
+  children,
+}: AmountSheetProps): ReactElement {
+  const initialText =
+    initialAmount === undefined
+      ? ''
+      : formatAmountInput(initialAmount, decimalSeparator);
+
+  const {values, errors, isSubmitting, resetForm, submitForm} = useFormik({
+    initialValues: {text: initialText},
+    onSubmit: async ({text}, {setErrors}) => {
+      const amount = parseAmount(text, decimalSeparator);
+      const error = getAmountError(amount, allowZero);
+      if (amount === null || error) {
+        setErrors({text: error});
+        return;
+      }
+      await onSubmit(amount);
+    },
+  });
+
+  useEffect(() => {
+    if (visible) {
+      resetForm({values: {text: initialText}});
+    }
+  }, [visible, initialText, resetForm]);
+
+  return (
+    <BottomSheet visible={visible} title={title} onClose={onClose}>
+      <TextField
+        label={label}
+        hint={hint}
+        suffix={unit}
+        error={errors.text}
+        value={values.text}
+        onChangeText={text => resetForm({values: {text}})}
+        keyboardType="decimal-pad"
+        autoFocus={autoFocus}
+        selectTextOnFocus
+      />
+      {children}
+      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} />
+    </BottomSheet>
+  );
+}
