@@ -1,6 +1,15 @@
 /** A Gregorian calendar date, `YYYY-MM-DD`, with no time zone. Compares as a string. */
 export type Day = string;
 
+/** Inclusive at both ends. */
+export interface DayRange {
+  startDay: Day;
+  endDay: Day;
+}
+
+/** The start of a range that has no lower bound. */
+export const MIN_DAY: Day = '0001-01-01';
+
 /** Weekday indexes; 0 is Sunday. */
 export const ALL_WEEKDAYS: number[] = [0, 1, 2, 3, 4, 5, 6];
 

@@ -1,0 +1,46 @@
+import {getEarlierDay, getLaterDay} from '../../common/day';
+import {isDailyRing, type Ring} from '../domain/ring';
+import type {RingEvent} from '../domain/ringEvent';
+import {updateCounter} from './counterRepository';
+import type {Transaction} from './Database';
+import {recomputeDayValues} from './dayValueRepository';
+import {insertEvents} from './eventRepository';
+import {findRing} from './ringRepository';
+
+async function applyEventsToRing(
+  transaction: Transaction,
+  ring: Ring,
+  events: RingEvent[],
+): Promise<void> {
+  const newEvents = await insertEvents(transaction, events);
+  if (newEvents.length === 0) {
+    return;
+  }
+  if (isDailyRing(ring)) {
+    const days = newEvents.map(event => event.day);
+    await recomputeDayValues(transaction, ring.id, {
+      startDay: days.reduce(getEarlierDay),
+      endDay: days.reduce(getLaterDay),
+    });
+  } else {
+    await updateCounter(transaction, ring.id, newEvents);
+  }
+}
+
+/**
+ * Stores `events` from any device and updates the values derived from them.
+ * The result is the same for any order or repetition of the events. Events of
+ * a deleted ring or a health ring are discarded.
+ */
+export async function applyRingEvents(
+  transaction: Transaction,
+  events: RingEvent[],
+): Promise<void> {
+  for (const ringId of new Set(events.map(event => event.ringId))) {
+    const ring = await findRing(transaction, ringId);
+    if (ring?.source === 'manual') {
+      const ringEvents = events.filter(event => event.ringId === ringId);
+      await applyEventsToRing(transaction, ring, ringEvents);
+    }
+  }
+}

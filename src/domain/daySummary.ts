@@ -1,0 +1,44 @@
+import {getWeekday, type Day} from '../../common/day';
+import type {RingRevision} from './ring';
+
+export interface DaySummary {
+  ringId: string;
+  day: Day;
+  value: number;
+  goal: number;
+  completed: boolean;
+  /** False on an off-day of the schedule, on a rest day and while archived. */
+  active: boolean;
+}
+
+/** The stored data that determines a daily ring's `DaySummary` values. */
+export interface RingHistory {
+  ringId: string;
+  /** Oldest first. */
+  revisions: RingRevision[];
+  valuesByDay: ReadonlyMap<Day, number>;
+  restDays: ReadonlySet<Day>;
+}
+
+function getRevision({ringId, revisions}: RingHistory, day: Day): RingRevision {
+  const revision =
+    revisions.filter(({effectiveDay}) => effectiveDay <= day).at(-1) ??
+    revisions[0];
+  if (revision === undefined) {
+    throw new Error(`Ring ${ringId} has no revision`);
+  }
+  return revision;
+}
+
+export function summarizeDay(history: RingHistory, day: Day): DaySummary {
+  const {goal, activeDays} = getRevision(history, day);
+  const value = Math.max(history.valuesByDay.get(day) ?? 0, 0);
+  return {
+    ringId: history.ringId,
+    day,
+    value,
+    goal,
+    completed: value >= goal,
+    active: activeDays.includes(getWeekday(day)) && !history.restDays.has(day),
+  };
+}
