@@ -1,0 +1,144 @@
+import {addDays} from '../../../common/day';
+import {applyRingEvents} from '../../database/applyRingEvents';
+import {listClusters} from '../../database/clusterRepository';
+import type {Transaction} from '../../database/Database';
+import {getDaySum} from '../../database/dayValueRepository';
+import {saveRevision} from '../../database/revisionRepository';
+import {
+  deleteRingRow,
+  getNextRingOrder,
+  getRing,
+  updateRingOrder,
+  upsertRing,
+} from '../../database/ringRepository';
+import {isDailyRing, type Ring, type RingFields} from '../../domain/ring';
+import {commitWrite, type WriteThunk} from './commitWrite';
+import {createPhoneEvent} from './createPhoneEvent';
+
+async function assertClusterKind(
+  transaction: Transaction,
+  clusterId: string,
+  ring: Ring,
+): Promise<void> {
+  const expectedKind = isDailyRing(ring) ? 'daily' : 'session';
+  const clusters = await listClusters(transaction);
+  if (clusters.find(({id}) => id === clusterId)?.kind !== expectedKind) {
+    throw new Error(
+      `Cluster ${clusterId} must exist and be of kind ${expectedKind}`,
+    );
+  }
+}
+
+export function createRing(ringId: string, fields: RingFields): WriteThunk {
+  return commitWrite(async (transaction, now) => {
+    const {clusterId, goal, activeDays, startValue} = fields;
+    const ring: Ring = {
+      ...fields,
+      id: ringId,
+      order: await getNextRingOrder(transaction, clusterId),
+      createdDay: now.day,
+      shareWithFriends: false,
+      archived: false,
+    };
+    await assertClusterKind(transaction, clusterId, ring);
+    await upsertRing(transaction, ring);
+    if (goal === null) {
+      await applyRingEvents(transaction, [
+        {...createPhoneEvent(ringId, now), type: 'reset', startValue},
+      ]);
+    } else {
+      await saveRevision(transaction, ringId, {
+        effectiveDay: now.day,
+        goal,
+        activeDays,
+      });
+    }
+  });
+}
+
+/** A new goal or schedule applies from today on. A new start value applies at the next reset. */
+export function updateRing(
+  ringId: string,
+  changes: Partial<Omit<RingFields, 'source'>>,
+): WriteThunk {
+  return commitWrite(async (transaction, now) => {
+    const storedRing = await getRing(transaction, ringId);
+    const ring = {...storedRing, ...changes};
+    const {clusterId, goal, activeDays} = ring;
+    if (clusterId !== storedRing.clusterId) {
+      await assertClusterKind(transaction, clusterId, storedRing);
+      ring.order = await getNextRingOrder(transaction, clusterId);
+    }
+    await upsertRing(transaction, ring);
+
+    const isRevised =
+      goal !== storedRing.goal ||
+      activeDays.join() !== storedRing.activeDays.join();
+    if (isRevised && goal !== null && !ring.archived) {
+      await saveRevision(transaction, ringId, {
+        effectiveDay: now.day,
+        goal,
+        activeDays,
+      });
+    }
+  });
+}
+
+/** Hides and unshares the ring. Its days are inactive until it is restored. */
+export function archiveRing(ringId: string): WriteThunk {
+  return commitWrite(async (transaction, now) => {
+    const ring = await getRing(transaction, ringId);
+    await upsertRing(transaction, {
+      ...ring,
+      archived: true,
+      shareWithFriends: false,
+    });
+    if (isDailyRing(ring)) {
+      // A completed today stays active, so that it still counts toward the streak.
+      const isTodayCompleted =
+        (await getDaySum(transaction, ringId, now.day)) >= ring.goal;
+      await saveRevision(transaction, ringId, {
+        effectiveDay: isTodayCompleted ? addDays(now.day, 1) : now.day,
+        goal: ring.goal,
+        activeDays: [],
+      });
+    }
+  });
+}
+
+export function restoreRing(ringId: string): WriteThunk {
+  return commitWrite(async (transaction, now) => {
+    const ring = await getRing(transaction, ringId);
+    const {clusterId, goal, activeDays} = ring;
+    const order = await getNextRingOrder(transaction, clusterId);
+    await upsertRing(transaction, {...ring, archived: false, order});
+    if (goal !== null) {
+      await saveRevision(transaction, ringId, {
+        effectiveDay: now.day,
+        goal,
+        activeDays,
+      });
+    }
+  });
+}
+
+export function setRingSharing(
+  ringIds: string[],
+  shareWithFriends: boolean,
+): WriteThunk {
+  return commitWrite(async transaction => {
+    for (const ringId of ringIds) {
+      const ring = await getRing(transaction, ringId);
+      await upsertRing(transaction, {...ring, shareWithFriends});
+    }
+  });
+}
+
+/** `ringIds` lists one cluster's rings in their new order. */
+export function reorderRings(ringIds: string[]): WriteThunk {
+  return commitWrite(transaction => updateRingOrder(transaction, ringIds));
+}
+
+export function deleteRing(ringId: string): WriteThunk {
+  return commitWrite(transaction => deleteRingRow(transaction, ringId));
+}
