@@ -1,4 +1,4 @@
-import type {ComponentType, ReactElement} from 'react';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import type {Day} from '../../common/day';
 
@@ -42,4 +42,5 @@ export interface NativeViews {
   TimePicker: ComponentType<TimePickerProps>;
   DayPicker: ComponentType<DayPickerProps>;
   AppleSignInButton: ComponentType<AppleSignInButtonProps>;
+  SafeAreaProvider: ComponentType<{children: ReactNode}>;
 }

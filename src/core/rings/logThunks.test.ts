@@ -31,9 +31,10 @@ function buildWatchEntry(overrides) {
   };
 }
 
-function failCommits() {
+function failNextCommit() {
   app.services.database.onStatement = sql => {
     if (sql === 'COMMIT') {
+      app.services.database.onStatement = undefined;
       throw new Error('database or disk is full');
     }
   };
@@ -120,7 +121,7 @@ describe('logAmount', () => {
   });
 
   it('leaves the value unchanged when the commit fails', async () => {
-    failCommits();
+    failNextCommit();
 
     await app.dispatch(logAmount('pushups', 10));
 
@@ -128,7 +129,7 @@ describe('logAmount', () => {
   });
 
   it('shows the cause when the commit fails', async () => {
-    failCommits();
+    failNextCommit();
 
     await app.dispatch(logAmount('pushups', 10));
 
