@@ -1,0 +1,46 @@
+import {getErrorMessage} from '../../../common/getErrorMessage';
+import type {HealthMetric} from '../../../common/ringSource';
+import type {AppThunk} from '../storeTypes';
+import {toastShown} from '../toast/toastSlice';
+import {waitUntil} from '../waitUntil';
+import {
+  healthRefreshRequested,
+  selectHasHealthReadFailed,
+  selectIsHealthRefreshFinished,
+} from './healthSlice';
+
+/** Refreshes at the user's request. Unlike an automatic refresh, it reports a failed read. */
+export function refreshHealthRings(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(healthRefreshRequested());
+    await dispatch(waitUntil(selectIsHealthRefreshFinished));
+    if (selectHasHealthReadFailed(getState())) {
+      dispatch(
+        toastShown({
+          kind: 'error',
+          message:
+            'Couldn’t read from Health. Your rings keep their last values.',
+        }),
+      );
+    }
+  };
+}
+
+/** Shows the system prompt for the undecided `metrics`, then refreshes. Never rejects. */
+export function requestHealthAccess(
+  metrics: readonly HealthMetric[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {health}) => {
+    try {
+      await health.requestAuthorization(metrics);
+      await dispatch(refreshHealthRings());
+    } catch (error) {
+      dispatch(
+        toastShown({
+          kind: 'error',
+          message: `Couldn’t connect to Health. (${getErrorMessage(error)})`,
+        }),
+      );
+    }
+  };
+}
