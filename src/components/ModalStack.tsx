@@ -10,6 +10,7 @@ interface ModalStackProps {
 
 interface ModalStackValue {
   presentedId: string | null;
+  isOpen: boolean;
   setRequestedIds: Dispatch<SetStateAction<string[]>>;
 }
 
@@ -54,7 +55,11 @@ export function ModalStack({
     return () => clearTimeout(timer);
   }, [isDismissing]);
 
-  const value = useMemo(() => ({presentedId, setRequestedIds}), [presentedId]);
+  const isOpen = presentedId !== null || isDismissing;
+  const value = useMemo(
+    () => ({presentedId, isOpen, setRequestedIds}),
+    [presentedId, isOpen],
+  );
   return <ModalStackContext value={value}>{children}</ModalStackContext>;
 }
 
@@ -75,4 +80,9 @@ export function useModalPresentation(visible: boolean): boolean {
   }, [visible, modalId, setRequestedIds]);
 
   return visible && presentedId === modalId;
+}
+
+/** Returns whether a modal of the nearest stack is presented or being dismissed. */
+export function useIsModalOpen(): boolean {
+  return useRequiredContext(ModalStackContext, 'ModalStackContext').isOpen;
 }

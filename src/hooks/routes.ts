@@ -24,7 +24,6 @@ export type StackParamList = {
   Account: undefined;
   About: undefined;
   YourData: undefined;
-  ImportPreview: undefined;
 };
 
 export type TabName = 'RingsTab' | 'HistoryTab' | 'FriendsTab' | 'SettingsTab';

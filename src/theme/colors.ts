@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   decoration: '#00AEEF',
   translucentFill: '#FFFFFF24',
   scrim: '#0B0E24A6',
+  shadow: '#14204024',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -55,6 +56,7 @@ export const DARK_COLORS: Colors = {
   decoration: '#00AEEF',
   translucentFill: '#FFFFFF24',
   scrim: '#000000B3',
+  shadow: '#000000B3',
 };
 
 /** The colors of the logo and the illustrations. */

@@ -21,14 +21,6 @@ export function formatAmountWithUnit(amount: number, unit: string): string {
   return `${formatAmount(amount)} ${unit}`.trimEnd();
 }
 
-/** Returns the ungrouped text of an input field, which `parseAmount` reads back. */
-export function formatAmountInput(
-  amount: number,
-  decimalSeparator: string,
-): string {
-  return String(amount).replace('.', decimalSeparator);
-}
-
 /** Formats a whole `percent`, where 100 is complete. */
 export function formatPercent(percent: number): string {
   return `${formatAmount(percent)}%`;

@@ -1,0 +1,85 @@
+import {act, cleanup, render} from '@testing-library/react-native';
+import {App} from '../../src/App';
+import {createAppRuntime} from '../../src/core/createAppRuntime';
+import {settingsChanged} from '../../src/core/settings/settingsSlice';
+import {createTestServices} from './createTestServices';
+import {seedRing} from './seedRings';
+import {startTestStore, waitForListeners} from './startTestStore';
+import {testNativeViews} from './testNativeViews';
+
+let activeRuntime;
+
+async function terminateApp() {
+  cleanup();
+  await activeRuntime?.stop();
+  activeRuntime = undefined;
+}
+
+afterEach(terminateApp);
+
+/** Runs `operation`, such as a change to a fake, and renders what its listeners do. */
+export function runInApp(operation = () => {}) {
+  return act(async () => {
+    await operation();
+    await waitForListeners();
+  });
+}
+
+/** Terminates any running app, then launches it on `services` as they are. */
+export async function launchApp(services) {
+  await terminateApp();
+  const runtime = createAppRuntime(services);
+  activeRuntime = runtime;
+  render(<App runtime={runtime} nativeViews={testNativeViews} />);
+  await runInApp(runtime.load);
+  // The navigator has mounted by now, and reads the initial URL.
+  await runInApp();
+
+  const {store} = runtime.getState();
+  return {
+    services,
+    store,
+    dispatch: store?.dispatch,
+    getState: store?.getState,
+    relaunch: () => launchApp(services),
+    moveToDay: (day, time = '09:00') =>
+      runInApp(() => services.clock.setLocalTime(day, time)),
+  };
+}
+
+/**
+ * Stores a starting state, then launches the whole app on it. `rings` lists
+ * `seedRing` overrides, and `seed` receives a `startTestStore` result. The
+ * remaining options go to `createTestServices`.
+ */
+export async function renderApp({
+  onboarded = true,
+  pro = false,
+  rings = [],
+  seed = async _testStore => {},
+  services: existingServices = undefined,
+  ...serviceOptions
+} = {}) {
+  const services =
+    existingServices ?? (await createTestServices(serviceOptions));
+  if (pro) {
+    services.billing.setOwned(true);
+  }
+
+  const testStore = await startTestStore(services);
+  testStore.dispatch(
+    settingsChanged({
+      onboarded,
+      lastSeenVersion: onboarded ? services.appVersion : null,
+      proCached: services.billing.isOwned,
+    }),
+  );
+  for (const overrides of rings) {
+    await seedRing(testStore, overrides);
+  }
+  await seed(testStore);
+  await waitForListeners();
+  await testStore.stop();
+
+  return launchApp(services);
+}
