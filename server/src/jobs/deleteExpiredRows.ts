@@ -1,0 +1,26 @@
+import type {ServerContext} from '../context';
+import {getOldestSnapshotDay} from '../snapshots/snapshotService';
+import {addMilliseconds, DAY_MS} from '../time';
+
+const FEED_RETENTION_MS = 30 * DAY_MS;
+// Longer than all delivery attempts together.
+const PUSH_RETENTION_MS = DAY_MS;
+
+export async function deleteExpiredRows({
+  database,
+  getNow,
+}: ServerContext): Promise<void> {
+  const now = getNow();
+  const feedCutoff = addMilliseconds(now, -FEED_RETENTION_MS);
+  const pushCutoff = addMilliseconds(now, -PUSH_RETENTION_MS);
+
+  await database('feed_items').where('created_at', '<', feedCutoff).delete();
+  await database('nudges').where('sent_at', '<', feedCutoff).delete();
+  await database('snapshots')
+    .where('day', '<', getOldestSnapshotDay(now))
+    .delete();
+  await database('push_messages').where('created_at', '<', pushCutoff).delete();
+  await database('auth_sessions').where('expires_at', '<=', now).delete();
+  await database('sign_in_nonces').where('expires_at', '<=', now).delete();
+  await database('rate_limits').where('expire', '<=', now.getTime()).delete();
+}

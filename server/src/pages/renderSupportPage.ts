@@ -1,0 +1,27 @@
+import {renderPage} from './renderPage';
+
+export function renderSupportPage(supportEmail: string): string {
+  return renderPage(
+    'Support',
+    `<p>Write to <a href="mailto:${supportEmail}">${supportEmail}</a> and we’ll help.</p>
+
+    <h2>A health ring stays at 0</h2>
+    <p>Open the Health app, tap your picture, then Apps, then Circlet, and turn on the data
+    you want to track. Stand hours, exercise minutes and time in daylight need an Apple
+    Watch.</p>
+
+    <h2>Pro is missing on a new phone</h2>
+    <p>Open Settings in Circlet and tap Restore purchases, with the Apple Account that
+    bought Pro.</p>
+
+    <h2>A friend can’t see my ring</h2>
+    <p>Rings are private until you share them. Open the ring and turn on Share with
+    friends.</p>
+
+    <h2>Someone is bothering me</h2>
+    <p>Open their page from Friends to remove, block or report them.</p>
+
+    <h2>Deleting your account</h2>
+    <p>Open Settings in Circlet and tap Delete account. The rings on your phone stay.</p>`,
+  );
+}
