@@ -17,7 +17,7 @@ export async function listProcessedEventIds(
 /** A resent event becomes the newest again, so that its sender receives the acknowledgment. */
 export async function recordProcessedEvents(
   transaction: Transaction,
-  events: RingEvent[],
+  events: Pick<RingEvent, 'id' | 'device'>[],
 ): Promise<void> {
   await insertRows(
     transaction,

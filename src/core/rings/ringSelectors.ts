@@ -1,5 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Day} from '../../../common/day';
+import {areActiveRingsCompleted} from '../../domain/clusterSummary';
+import type {DaySummary} from '../../domain/daySummary';
 import {isDailyRing, type Cluster, type Ring} from '../../domain/ring';
 import type {RingProgress, SessionCounter} from '../../domain/ringProgress';
 import type {RootState} from '../storeTypes';
@@ -61,17 +63,23 @@ export function selectCounter(
   return state.rings.countersByRingId[ringId];
 }
 
+/** Today's summary of each unarchived daily ring of `clusterId`, in a new array. */
+export function selectClusterDaySummaries(
+  state: RootState,
+  clusterId: string,
+): DaySummary[] {
+  return selectClusterRings(state, clusterId).flatMap(
+    ring => selectRingProgress(state, ring.id)?.today ?? [],
+  );
+}
+
 /** True when `clusterId` has active rings, all are complete, and it has not celebrated today. */
 export function selectIsCelebrationDue(
   state: RootState,
   clusterId: string,
 ): boolean {
-  const activeSummaries = selectClusterRings(state, clusterId)
-    .flatMap(ring => selectRingProgress(state, ring.id)?.today ?? [])
-    .filter(summary => summary.active);
   return (
-    activeSummaries.length > 0 &&
-    activeSummaries.every(summary => summary.completed) &&
+    areActiveRingsCompleted(selectClusterDaySummaries(state, clusterId)) &&
     !state.rings.celebratedClusterIds.includes(clusterId)
   );
 }

@@ -1,8 +1,7 @@
-import {addDays} from '../../../common/day';
 import {applyRingEvents} from '../../database/applyRingEvents';
+import {archiveRingRow} from '../../database/archiveRingRow';
 import {listClusters} from '../../database/clusterRepository';
 import type {Transaction} from '../../database/Database';
-import {getDaySum} from '../../database/dayValueRepository';
 import {saveRevision} from '../../database/revisionRepository';
 import {
   deleteRingRow,
@@ -84,26 +83,10 @@ export function updateRing(
   });
 }
 
-/** Hides and unshares the ring. Its days are inactive until it is restored. */
 export function archiveRing(ringId: string): WriteThunk {
-  return commitWrite(async (transaction, now) => {
-    const ring = await getRing(transaction, ringId);
-    await upsertRing(transaction, {
-      ...ring,
-      archived: true,
-      shareWithFriends: false,
-    });
-    if (isDailyRing(ring)) {
-      // A completed today stays active, so that it still counts toward the streak.
-      const isTodayCompleted =
-        (await getDaySum(transaction, ringId, now.day)) >= ring.goal;
-      await saveRevision(transaction, ringId, {
-        effectiveDay: isTodayCompleted ? addDays(now.day, 1) : now.day,
-        goal: ring.goal,
-        activeDays: [],
-      });
-    }
-  });
+  return commitWrite((transaction, now) =>
+    archiveRingRow(transaction, ringId, now.day),
+  );
 }
 
 export function restoreRing(ringId: string): WriteThunk {

@@ -5,6 +5,8 @@ export interface Settings {
   lastSeenVersion: string | null;
   onboarded: boolean;
   proCached: boolean;
+  /** The cluster that the Rings tab shows. */
+  selectedClusterId: string | null;
 }
 
 const initialState: Settings = {
@@ -12,6 +14,7 @@ const initialState: Settings = {
   lastSeenVersion: null,
   onboarded: false,
   proCached: false,
+  selectedClusterId: null,
 };
 
 const settingsSlice = createSlice({
