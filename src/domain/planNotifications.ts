@@ -14,7 +14,8 @@ interface NotificationInputs {
 
 // iOS keeps at most 64 pending notification requests.
 const MAX_REMINDER_COUNT = 60;
-const WEEKLY_SUMMARY_TIME = '19:00';
+
+export const WEEKLY_SUMMARY_TIME = '19:00';
 
 function isUpcoming({day, time}: WallClockTime, now: WallClockTime): boolean {
   return day === now.day ? time > now.time : day > now.day;

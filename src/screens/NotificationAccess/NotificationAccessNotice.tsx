@@ -1,32 +1,31 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Notice} from '../../components/Notice';
+import {openSystemSettings} from '../../core/links/linkThunks';
 import {selectNotificationPermission} from '../../core/notifications/notificationsSlice';
 import {requestNotificationPermission} from '../../core/notifications/notificationThunks';
-import {openSystemSettings} from '../../core/links/linkThunks';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {SPACING} from '../../theme/metrics';
 
-/** Says how to allow notifications. Renders nothing once they are allowed. */
+/** Says how to allow the notification of the row above it. Renders nothing once allowed. */
 export function NotificationAccessNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const permission = useAppSelector(selectNotificationPermission);
-
-  switch (permission) {
-    case 'granted':
-      return null;
-    case 'undetermined':
-      return (
+  if (permission === 'granted') {
+    return null;
+  }
+  return (
+    <View style={styles.notice}>
+      {permission === 'undetermined' ? (
         <Notice
-          icon="notifications"
           message="Circlet needs your permission to send this."
           action={{
             label: 'Allow notifications',
             onPress: () => dispatch(requestNotificationPermission()),
           }}
         />
-      );
-    case 'denied':
-      return (
+      ) : (
         <Notice
           kind="warning"
           icon="notifications-off"
@@ -37,6 +36,11 @@ export function NotificationAccessNotice(): ReactElement | null {
             onPress: () => dispatch(openSystemSettings()),
           }}
         />
-      );
-  }
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: {marginBottom: SPACING.md},
+});

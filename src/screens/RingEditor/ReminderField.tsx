@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {ToggleRow} from '../../components/ToggleRow';
 import {requestNotificationPermission} from '../../core/notifications/notificationThunks';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useNativeViews} from '../../hooks/useNativeViews';
-import {SPACING} from '../../theme/metrics';
 import {NotificationAccessNotice} from '../NotificationAccess/NotificationAccessNotice';
 
 interface ReminderFieldProps {
@@ -33,7 +32,7 @@ export function ReminderField({
   }
 
   return (
-    <View style={styles.field}>
+    <View>
       <RowGroup>
         <ToggleRow
           icon="notifications"
@@ -60,7 +59,3 @@ export function ReminderField({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {gap: SPACING.sm},
-});

@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {openWebPage} from '../../core/links/linkThunks';
+import {restorePurchases} from '../../core/pro/billingThunks';
+import {selectActiveBillingRequest} from '../../core/pro/proSlice';
+import {requirePro} from '../../core/pro/proThunks';
+import {selectIsPro} from '../../core/settings/settingsSlice';
+import {useAppNavigation} from '../../hooks/routes';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {BRAND_COLORS} from '../../theme/colors';
+import {SPACING} from '../../theme/metrics';
+import {HealthPermissionsRow} from './HealthPermissionsRow';
+import {ProCard} from './ProCard';
+import {WeeklySummaryRow} from './WeeklySummaryRow';
+
+export function SettingsContainer(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isPro = useAppSelector(selectIsPro);
+  const activeBillingRequest = useAppSelector(selectActiveBillingRequest);
+
+  return (
+    <Screen title="Settings">
+      <ProCard
+        isPro={isPro}
+        isRestoring={activeBillingRequest === 'restore'}
+        onUpgrade={() => dispatch(requirePro('settings'))}
+        onRestore={() => dispatch(restorePurchases())}
+      />
+      <Card style={styles.rowCard}>
+        <RowGroup>
+          <ListRow
+            icon="person"
+            title="Account"
+            subtitle="For friends and challenges"
+            onPress={() => navigation.navigate('Account')}
+          />
+          <ListRow
+            icon="archive"
+            iconColorHex={BRAND_COLORS.teal}
+            title="Your data"
+            subtitle="Back up, restore or import"
+            onPress={() => navigation.navigate('YourData')}
+          />
+          <HealthPermissionsRow />
+          <WeeklySummaryRow />
+        </RowGroup>
+      </Card>
+      <Card style={styles.rowCard}>
+        <RowGroup>
+          <ListRow
+            icon="help-buoy"
+            title="Help and support"
+            onPress={() => dispatch(openWebPage('support'))}
+          />
+          <ListRow
+            icon="shield-checkmark"
+            title="Privacy policy"
+            onPress={() => dispatch(openWebPage('privacy'))}
+          />
+          <ListRow
+            icon="information-circle"
+            title="About Circlet"
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowCard: {paddingVertical: SPACING.sm},
+});
