@@ -1,0 +1,141 @@
+import {array, object, string, type Schema} from 'yup';
+import {countCharacters} from '../../common/characters';
+import {ALL_WEEKDAYS} from '../../common/day';
+import {
+  MAX_AMOUNT,
+  MAX_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
+} from '../../common/limits';
+import {formatAmountInput, parseAmount} from './amount';
+import type {ClusterKind, RingFields} from './ring';
+
+/** The Ring Editor's draft. Amounts stay text until they are saved. */
+export interface RingFormValues extends Omit<
+  RingFields,
+  'goal' | 'step' | 'startValue'
+> {
+  kind: ClusterKind;
+  goal: string;
+  step: string;
+  startValue: string;
+}
+
+/** The name of a ring or a cluster. */
+export const nameSchema = string()
+  .trim()
+  .required('Enter a name.')
+  .test(
+    'length',
+    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+    (name = '') => countCharacters(name) <= MAX_NAME_LENGTH,
+  );
+
+const unitSchema = string()
+  .trim()
+  .test(
+    'length',
+    `Use ${MAX_UNIT_LENGTH} characters or fewer.`,
+    (unit = '') => countCharacters(unit) <= MAX_UNIT_LENGTH,
+  );
+
+function findAmountError(
+  amount: number | null,
+  isSigned: boolean,
+): string | undefined {
+  const limitText = MAX_AMOUNT.toLocaleString();
+  if (amount === null) {
+    return 'Enter a number with up to three decimals.';
+  }
+  if (amount <= 0 && !isSigned) {
+    return 'Enter a number greater than 0.';
+  }
+  if (amount > MAX_AMOUNT) {
+    return `Enter ${limitText} or less.`;
+  }
+  return amount < -MAX_AMOUNT ? `Enter −${limitText} or more.` : undefined;
+}
+
+function createAmountSchema(
+  decimalSeparator: string,
+  {isSigned}: {isSigned: boolean},
+): Schema {
+  return string().test('amount', (text = '', context) => {
+    const message = findAmountError(
+      parseAmount(text, decimalSeparator),
+      isSigned,
+    );
+    return message === undefined || context.createError({message});
+  });
+}
+
+/** Returns the schema of the fields that the editor shows for `kind` and `source`. */
+export function createRingFormSchema(
+  {kind, source}: Pick<RingFormValues, 'kind' | 'source'>,
+  decimalSeparator: string,
+): Schema {
+  const positiveAmountSchema = createAmountSchema(decimalSeparator, {
+    isSigned: false,
+  });
+  const baseSchema = object({
+    clusterId: string().required('Create a cluster for this ring.'),
+    name: nameSchema,
+    unit: unitSchema,
+    step: source === 'manual' ? positiveAmountSchema : string(),
+  });
+  return kind === 'session'
+    ? baseSchema.shape({
+        startValue: createAmountSchema(decimalSeparator, {isSigned: true}),
+      })
+    : baseSchema.shape({
+        goal: positiveAmountSchema,
+        activeDays: array().min(1, 'Choose at least one day.'),
+      });
+}
+
+export function convertToFormValues(
+  fields: RingFields,
+  decimalSeparator: string,
+): RingFormValues {
+  return {
+    kind: fields.goal === null ? 'session' : 'daily',
+    clusterId: fields.clusterId,
+    name: fields.name,
+    colorHex: fields.colorHex,
+    unit: fields.unit,
+    source: fields.source,
+    goal:
+      fields.goal === null
+        ? ''
+        : formatAmountInput(fields.goal, decimalSeparator),
+    step: formatAmountInput(fields.step, decimalSeparator),
+    startValue: formatAmountInput(fields.startValue, decimalSeparator),
+    activeDays: fields.activeDays,
+    reminderTime: fields.reminderTime,
+  };
+}
+
+/** Converts validated `values`. Fields that the editor does not show get their defaults. */
+export function convertToRingFields(
+  {kind, ...values}: RingFormValues,
+  decimalSeparator: string,
+): RingFields {
+  function parseValidAmount(text: string): number {
+    const amount = parseAmount(text, decimalSeparator);
+    if (amount === null) {
+      throw new RangeError(`text must be an amount, received "${text}"`);
+    }
+    return amount;
+  }
+
+  const isDaily = kind === 'daily';
+  return {
+    ...values,
+    name: values.name.trim(),
+    unit: values.unit.trim(),
+    goal: isDaily ? parseValidAmount(values.goal) : null,
+    step: values.source === 'manual' ? parseValidAmount(values.step) : 1,
+    startValue: isDaily ? 0 : parseValidAmount(values.startValue),
+    activeDays: isDaily ? values.activeDays : ALL_WEEKDAYS,
+    reminderTime: isDaily ? values.reminderTime : null,
+  };
+}

@@ -1,0 +1,15 @@
+import {useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Screens stay mounted while the app imports events in the background. */
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
+}

@@ -1,0 +1,114 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {NestedRings} from '../../components/NestedRings';
+import {Touchable} from '../../components/Touchable';
+import type {DaySummary} from '../../domain/daySummary';
+import {computeProgress, convertToPercent} from '../../domain/progress';
+import type {Ring} from '../../domain/ring';
+import {OPACITY, SPACING} from '../../theme/metrics';
+import {
+  formatAmount,
+  formatCount,
+  formatPercent,
+} from '../../utils/formatNumber';
+import {RingTag} from './RingTag';
+
+interface RingRowProps {
+  ring: Ring;
+  today: DaySummary;
+  streakLength: number;
+  logButtons: ReactNode;
+  notice: ReactNode;
+  onPress: () => void;
+}
+
+export function RingRow({
+  ring,
+  today,
+  streakLength,
+  logButtons,
+  notice,
+  onPress,
+}: RingRowProps): ReactElement {
+  const progress = computeProgress(today.value, today.goal);
+  const percentText = formatPercent(convertToPercent(progress));
+  const valueText = formatAmount(today.value);
+  const goalText = formatAmount(today.goal);
+  const spokenValue = [
+    `${valueText} of ${goalText} ${ring.unit}`.trim(),
+    percentText,
+    streakLength > 0 && `${streakLength}-day streak`,
+    !today.active && 'Rest day',
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const opacity = today.active ? 1 : OPACITY.restDay;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityLabel={ring.name}
+          aria-valuetext={spokenValue}
+          onPress={onPress}
+          style={styles.summary}>
+          <NestedRings
+            size={52}
+            maxStrokeWidth={5}
+            rings={[{id: ring.id, colorHex: ring.colorHex, progress, opacity}]}>
+            <AppText variant="captionStrong" allowFontScaling={false}>
+              {percentText}
+            </AppText>
+          </NestedRings>
+          <View style={styles.texts}>
+            <AppText
+              variant="heading"
+              color={today.active ? 'text' : 'secondaryText'}>
+              {ring.name}
+            </AppText>
+            <View style={styles.amounts}>
+              <AppText color="secondaryText">{`${valueText}/${goalText}`}</AppText>
+              <AppText color="secondaryText">{ring.unit}</AppText>
+            </View>
+            <View style={styles.tags}>
+              {streakLength > 0 && (
+                <RingTag
+                  icon="flame"
+                  color="warning"
+                  label={formatCount(streakLength, 'day')}
+                />
+              )}
+              {!today.active && (
+                <RingTag icon="moon" color="secondaryText" label="Rest day" />
+              )}
+              {ring.source !== 'manual' && (
+                <RingTag
+                  icon="heart"
+                  color="secondaryText"
+                  label="From Health"
+                />
+              )}
+            </View>
+          </View>
+        </Touchable>
+        {logButtons}
+      </View>
+      {notice}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {paddingVertical: 10},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  texts: {flex: 1},
+  amounts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+});
