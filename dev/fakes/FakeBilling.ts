@@ -1,3 +1,4 @@
+import {nanoid} from 'nanoid/non-secure';
 import type {
   BillingService,
   ProStatus,
@@ -5,12 +6,16 @@ import type {
   RestoreResult,
 } from '../../src/services/BillingService';
 import {createEmitter} from '../../src/utils/createEmitter';
+import {buildFakeSignedTransaction} from '../testAccounts';
 
 export class FakeBilling implements BillingService {
   isOwned = false;
   isReachable = true;
   purchaseResult: PurchaseResult = 'owned';
+  /** Created on first use, and cleared by a refund. */
   signedTransaction: string | null = null;
+  /** A purchase or a restore waits for this before it answers. */
+  waitForStore?: () => Promise<void>;
 
   private readonly changes = createEmitter();
   readonly onChange = this.changes.subscribe;
@@ -23,12 +28,14 @@ export class FakeBilling implements BillingService {
   }
 
   async buyPro(): Promise<PurchaseResult> {
+    await this.waitForStore?.();
     const result = this.isReachable ? this.purchaseResult : 'failed';
     this.isOwned ||= result === 'owned';
     return result;
   }
 
-  restore(): Promise<RestoreResult> {
+  async restore(): Promise<RestoreResult> {
+    await this.waitForStore?.();
     return this.getProStatus();
   }
 
@@ -37,11 +44,18 @@ export class FakeBilling implements BillingService {
   }
 
   async getSignedTransaction(): Promise<string | null> {
-    return this.isOwned ? this.signedTransaction : null;
+    if (!this.isOwned) {
+      return null;
+    }
+    this.signedTransaction ??= buildFakeSignedTransaction(nanoid());
+    return this.signedTransaction;
   }
 
   /** Simulates an approved pending purchase, or a refund. */
   setOwned(isOwned: boolean): void {
+    if (this.isOwned && !isOwned) {
+      this.signedTransaction = null;
+    }
     this.isOwned = isOwned;
     this.changes.emit();
   }

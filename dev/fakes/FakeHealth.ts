@@ -1,5 +1,6 @@
 import type {Day} from '../../common/day';
 import type {HealthMetric} from '../../common/ringSource';
+import {HEALTH_METRIC_DETAILS} from '../../src/domain/healthMetrics';
 import type {
   HealthService,
   HealthUnavailability,
@@ -11,6 +12,8 @@ export class FakeHealth implements HealthService {
   unavailabilityByMetric: Partial<Record<HealthMetric, HealthUnavailability>> =
     {};
   requestedMetrics: HealthMetric[] = [];
+  /** Makes reads reject, as they do while the phone is locked. */
+  isLocked = false;
 
   private readonly changes = createEmitter();
   readonly onChange = this.changes.subscribe;
@@ -23,6 +26,7 @@ export class FakeHealth implements HealthService {
     metric: HealthMetric,
     day: Day,
   ): Promise<number | HealthUnavailability> {
+    this.assertUnlocked();
     return (
       this.unavailabilityByMetric[metric] ??
       this.sumsByMetric[metric]?.[day] ??
@@ -35,6 +39,7 @@ export class FakeHealth implements HealthService {
     startDay: Day,
     endDay: Day,
   ): Promise<Record<Day, number>> {
+    this.assertUnlocked();
     if (this.unavailabilityByMetric[metric]) {
       return {};
     }
@@ -47,5 +52,23 @@ export class FakeHealth implements HealthService {
   setDailySum(metric: HealthMetric, day: Day, sum: number): void {
     this.sumsByMetric[metric] = {...this.sumsByMetric[metric], [day]: sum};
     this.changes.emit();
+  }
+
+  setReadable(metric: HealthMetric, isReadable: boolean): void {
+    const unavailability = HEALTH_METRIC_DETAILS[metric].needsWatch
+      ? 'noData'
+      : 'denied';
+    this.unavailabilityByMetric[metric] = isReadable
+      ? undefined
+      : unavailability;
+    this.changes.emit();
+  }
+
+  private assertUnlocked(): void {
+    if (this.isLocked) {
+      throw new Error(
+        'The health database is inaccessible while isLocked is true',
+      );
+    }
   }
 }

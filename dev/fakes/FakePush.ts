@@ -38,7 +38,16 @@ export class FakePush implements PushService {
   }
 
   async listPending(): Promise<LocalNotification[]> {
-    return [...this.pendingById.values()];
+    return this.getPendingInOrder();
+  }
+
+  /** Returns the pending notifications, earliest first. */
+  getPendingInOrder(): LocalNotification[] {
+    return [...this.pendingById.values()].sort(
+      (first, second) =>
+        first.day.localeCompare(second.day) ||
+        first.time.localeCompare(second.time),
+    );
   }
 
   async getDeviceToken(): Promise<DeviceToken | null> {
