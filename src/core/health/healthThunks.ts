@@ -26,14 +26,15 @@ export function refreshHealthRings(): AppThunk<Promise<void>> {
   };
 }
 
-/** Shows the system prompt for the undecided `metrics`, then refreshes. Never rejects. */
+/** Shows the system prompt for the undecided `metrics`, then refreshes. Resolves to false if the prompt failed. */
 export function requestHealthAccess(
   metrics: readonly HealthMetric[],
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, {health}) => {
     try {
       await health.requestAuthorization(metrics);
       await dispatch(refreshHealthRings());
+      return true;
     } catch (error) {
       dispatch(
         toastShown({
@@ -41,6 +42,7 @@ export function requestHealthAccess(
           message: `Couldn’t connect to Health. (${getErrorMessage(error)})`,
         }),
       );
+      return false;
     }
   };
 }

@@ -3,6 +3,9 @@ import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
+import {Screen} from '../../components/Screen';
+import {selectProfile} from '../../core/account/accountSelectors';
+import {selectIsSignedIn} from '../../core/account/accountSlice';
 import {openWebPage} from '../../core/links/linkThunks';
 import {restorePurchases} from '../../core/pro/billingThunks';
 import {selectActiveBillingRequest} from '../../core/pro/proSlice';
@@ -20,6 +23,8 @@ import {WeeklySummaryRow} from './WeeklySummaryRow';
 export function SettingsContainer(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const profile = useAppSelector(selectProfile);
   const isPro = useAppSelector(selectIsPro);
   const activeBillingRequest = useAppSelector(selectActiveBillingRequest);
 
@@ -36,7 +41,9 @@ export function SettingsContainer(): ReactElement {
           <ListRow
             icon="person"
             title="Account"
-            subtitle="For friends and challenges"
+            subtitle={
+              isSignedIn ? profile?.displayName : 'Sign in to add friends'
+            }
             onPress={() => navigation.navigate('Account')}
           />
           <ListRow
