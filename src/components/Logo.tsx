@@ -1,25 +1,33 @@
 import type {ReactElement} from 'react';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Circle, Path} from 'react-native-svg';
 import {BRAND_COLORS, LIGHT_COLORS} from '../theme/colors';
 
 interface LogoProps {
   size: number;
 }
 
-/** Two nested arcs that form a C, for dark backgrounds. */
+/** An open ring with a dot in its gap, around a progress arc. For dark backgrounds. */
 export function Logo({size}: LogoProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" fill="none">
       <Path
-        d="M82.17 23 A42 42 0 1 0 82.17 77"
+        d="M88.99 37.33 A41 41 0 1 0 88.99 62.67"
         stroke={LIGHT_COLORS.inverseText}
-        strokeWidth={16}
+        strokeWidth={14}
+      />
+      <Circle
+        cx={50}
+        cy={50}
+        r={23}
+        stroke={LIGHT_COLORS.translucentFill}
+        strokeWidth={14}
       />
       <Path
-        d="M66.85 35.86 A22 22 0 1 0 66.85 64.14"
-        stroke={BRAND_COLORS.amber}
-        strokeWidth={16}
+        d="M50 27 A23 23 0 1 1 27 50"
+        stroke={BRAND_COLORS.sky}
+        strokeWidth={14}
       />
+      <Circle cx={91} cy={50} r={7.5} fill={BRAND_COLORS.amber} />
     </Svg>
   );
 }
