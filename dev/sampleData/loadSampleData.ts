@@ -1,6 +1,6 @@
 import {addDays} from '../../common/day';
+import {completeOnboarding} from '../../src/core/onboarding/onboardingThunks';
 import {commitWrite} from '../../src/core/rings/commitWrite';
-import {settingsChanged} from '../../src/core/settings/settingsSlice';
 import type {AppStore} from '../../src/core/storeTypes';
 import {applyRingEvents} from '../../src/database/applyRingEvents';
 import {markBadgesAnnounced} from '../../src/database/badgeRepository';
@@ -118,7 +118,5 @@ export async function loadSampleData(
       replaceClusters(transaction, clusters, now),
     ),
   );
-  store.dispatch(
-    settingsChanged({onboarded: true, lastSeenVersion: services.appVersion}),
-  );
+  store.dispatch(completeOnboarding());
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ToastConfig} from 'react-native-toast-message';
 import {useTheme} from '../hooks/useTheme';
-import {RADII, SCREEN_MARGIN, SPACING} from '../theme/metrics';
+import {FLOATING_SHADOW, RADII, SCREEN_MARGIN, SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 import {IconBadge} from './IconBadge';
 import {NOTICE_STYLES} from './Notice';
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     padding: 10,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADII.card,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    boxShadow: FLOATING_SHADOW,
   },
   message: {flex: 1},
 });

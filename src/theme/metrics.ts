@@ -10,6 +10,9 @@ export const RADII = {
 
 export const OPACITY = {pressed: 0.6, disabled: 0.4, restDay: 0.35} as const;
 
+/** For views above the page, such as a toast. Cards have no shadow. */
+export const FLOATING_SHADOW = '0 6px 20px #0B0E2440';
+
 export const MIN_TARGET_SIZE = 44;
 export const SCREEN_MARGIN = 10;
 export const CARD_PADDING = SPACING.xl;
