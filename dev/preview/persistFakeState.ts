@@ -2,6 +2,7 @@ import type {FakeServices} from '../fakes/createFakeServices';
 
 /** The state that iOS, not the app, keeps between launches. */
 const PERSISTED_FIELDS = {
+  appleSignIn: ['account'],
   billing: ['isOwned', 'signedTransaction'],
   clock: ['offsetMilliseconds'],
   deviceSync: ['inboxFiles'],

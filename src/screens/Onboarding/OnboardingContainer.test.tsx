@@ -90,8 +90,10 @@ describe('the first cluster', () => {
 
   it('can be retried after a failed write', async () => {
     const {services} = await renderPanel(2);
-    services.database.onStatement = () => {
-      throw new Error('disk full');
+    services.database.onStatement = sql => {
+      if (sql.includes('INSERT INTO clusters')) {
+        throw new Error('disk full');
+      }
     };
 
     await pressButton('Create my first cluster');
