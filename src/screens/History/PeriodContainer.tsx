@@ -1,0 +1,132 @@
+import {useCallback, useState} from 'react';
+import type {ReactElement} from 'react';
+import {addDays, getEarlierDay} from '../../../common/day';
+import type {Day} from '../../../common/day';
+import {Card} from '../../components/Card';
+import {ErrorState} from '../../components/ErrorState';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import type {SegmentOption} from '../../components/SegmentedControl';
+import {Skeleton} from '../../components/Skeleton';
+import {loadPeriodHistory} from '../../core/history/historyQueries';
+import {requirePro} from '../../core/pro/proThunks';
+import {selectRingProgress, selectToday} from '../../core/rings/ringSelectors';
+import {selectIsPro} from '../../core/settings/settingsSlice';
+import type {HeatMapDay, UnlockedDay} from '../../domain/heatMap';
+import {getPeriod} from '../../domain/historyPeriod';
+import type {PeriodKind} from '../../domain/historyPeriod';
+import type {Ring} from '../../domain/ring';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useRingQuery} from '../../hooks/useRingQuery';
+import {DaySheetContainer} from './DaySheetContainer';
+import {HeatMapView} from './HeatMapView';
+import {PeriodStepper} from './PeriodStepper';
+import {StatisticsCard} from './StatisticsCard';
+
+interface PeriodContainerProps {
+  ring: Ring;
+}
+
+const PERIOD_OPTIONS: SegmentOption<PeriodKind>[] = [
+  {value: 'month', label: 'Month'},
+  {value: 'year', label: 'Year'},
+];
+
+/** How far before a ring's history the calendar reaches, for adding earlier values. */
+const BACKFILL_DAY_COUNT = 365;
+
+/** The heat map and the statistics of the selected month or year. */
+export function PeriodContainer({ring}: PeriodContainerProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const isPro = useAppSelector(selectIsPro);
+  const historyStartDay = useAppSelector(
+    state => selectRingProgress(state, ring.id)?.historyStartDay ?? today,
+  );
+  const [periodKind, setPeriodKind] = useState<PeriodKind>('month');
+  // `null` follows `today` into a new month.
+  const [selectedDay, setSelectedDay] = useState<Day | null>(null);
+  const [sheetDay, setSheetDay] = useState<UnlockedDay | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const periodDay = getEarlierDay(selectedDay ?? today, today);
+  const result = useRingQuery(
+    useCallback(
+      database =>
+        loadPeriodHistory(database, {
+          ringId: ring.id,
+          period: getPeriod(periodKind, periodDay),
+          today,
+          isPro,
+        }),
+      [ring.id, periodKind, periodDay, today, isPro],
+    ),
+  );
+
+  function unlockHistory(): void {
+    dispatch(requirePro('history'));
+  }
+
+  function openDay(heatMapDay: HeatMapDay): void {
+    if (heatMapDay.shade === 'locked') {
+      unlockHistory();
+    } else {
+      setSheetDay(heatMapDay);
+      setIsSheetVisible(true);
+    }
+  }
+
+  function openMonth(monthStartDay: Day): void {
+    setPeriodKind('month');
+    setSelectedDay(monthStartDay);
+  }
+
+  return (
+    <>
+      <Card>
+        <SegmentedControl
+          options={PERIOD_OPTIONS}
+          value={periodKind}
+          onChange={setPeriodKind}
+        />
+        <PeriodStepper
+          period={getPeriod(periodKind, periodDay)}
+          bounds={{
+            startDay: addDays(historyStartDay, -BACKFILL_DAY_COUNT),
+            endDay: today,
+          }}
+          onSelectDay={setSelectedDay}
+        />
+        {result.status === 'loading' && <Skeleton blockHeight={320} />}
+        {result.status === 'failed' && (
+          <ErrorState
+            title="Couldn’t load your history"
+            message={result.errorMessage}
+            onRetry={result.retry}
+          />
+        )}
+        {result.status === 'loaded' && (
+          <HeatMapView
+            ring={ring}
+            history={result.data}
+            today={today}
+            onOpenDay={openDay}
+            onOpenMonth={openMonth}
+            onUnlock={unlockHistory}
+          />
+        )}
+      </Card>
+      {result.status === 'loaded' && (
+        <StatisticsCard ring={ring} history={result.data} />
+      )}
+      {sheetDay && (
+        <DaySheetContainer
+          visible={isSheetVisible}
+          ring={ring}
+          summary={sheetDay}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}

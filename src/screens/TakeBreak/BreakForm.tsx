@@ -1,0 +1,141 @@
+import {useFormik} from 'formik';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {getLaterDay} from '../../../common/day';
+import type {Day} from '../../../common/day';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
+import {FormField} from '../../components/FormField';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {
+  getBreakBounds,
+  MAX_BREAK_FUTURE_DAY_COUNT,
+  MAX_BREAK_PAST_DAY_COUNT,
+  validateBreakRange,
+} from '../../domain/breaks';
+import type {Break} from '../../domain/breaks';
+import type {Ring} from '../../domain/ring';
+import {useNativeViews} from '../../hooks/useNativeViews';
+import {SPACING} from '../../theme/metrics';
+import {ALL_RINGS_LABEL, formatBreakLength} from './formatBreak';
+
+interface BreakFormProps {
+  rings: Ring[];
+  /** `undefined` selects all rings. */
+  initialRingId: string | undefined;
+  today: Day;
+  onSubmit: (newBreak: Break) => Promise<void>;
+}
+
+const LIMITS_HINT = `Up to ${MAX_BREAK_PAST_DAY_COUNT} days back and ${MAX_BREAK_FUTURE_DAY_COUNT} days ahead.`;
+
+export function BreakForm({
+  rings,
+  initialRingId,
+  today,
+  onSubmit,
+}: BreakFormProps): ReactElement {
+  const {DayPicker} = useNativeViews();
+  const bounds = getBreakBounds(today);
+  const {
+    values,
+    errors,
+    isValid,
+    isSubmitting,
+    setFieldValue,
+    setValues,
+    submitForm,
+  } = useFormik({
+    initialValues: {ringId: initialRingId, startDay: today, endDay: today},
+    validate: range => validateBreakRange(range, today),
+    onSubmit: ({ringId, startDay, endDay}) =>
+      onSubmit({
+        ringIds: ringId === undefined ? rings.map(ring => ring.id) : [ringId],
+        startDay,
+        endDay,
+      }),
+  });
+
+  function setStartDay(startDay: Day): void {
+    setValues({
+      ...values,
+      startDay,
+      endDay: getLaterDay(startDay, values.endDay),
+    });
+  }
+
+  return (
+    <Card title="Sick, away or just resting?">
+      <AppText color="secondaryText">
+        Rest days neither add to a streak nor end it. Anything you log is kept.
+      </AppText>
+      <FormField label="Rings">
+        <ChipGroup>
+          <Chip
+            role="radio"
+            label={ALL_RINGS_LABEL}
+            selected={values.ringId === undefined}
+            onPress={() => setFieldValue('ringId', undefined)}
+          />
+          {rings.map(ring => (
+            <Chip
+              key={ring.id}
+              role="radio"
+              label={ring.name}
+              colorHex={ring.colorHex}
+              selected={values.ringId === ring.id}
+              onPress={() => setFieldValue('ringId', ring.id)}
+            />
+          ))}
+        </ChipGroup>
+      </FormField>
+      <FormField
+        label="Dates"
+        hint={LIMITS_HINT}
+        error={errors.startDay ?? errors.endDay}>
+        <RowGroup>
+          <ListRow
+            title="First day"
+            trailing={
+              <View>
+                {' '}
+                <DayPicker
+                  accessibilityLabel="First day"
+                  day={values.startDay}
+                  minimumDay={bounds.startDay}
+                  maximumDay={bounds.endDay}
+                  onChange={setStartDay}
+                />
+              </View>
+            }
+          />
+          <ListRow
+            title="Last day"
+            trailing={
+              <View>
+                {' '}
+                <DayPicker
+                  accessibilityLabel="Last day"
+                  day={values.endDay}
+                  minimumDay={values.startDay}
+                  maximumDay={bounds.endDay}
+                  onChange={endDay => setFieldValue('endDay', endDay)}
+                />
+              </View>
+            }
+          />
+        </RowGroup>
+      </FormField>
+      <Button
+        label={isValid ? `Mark ${formatBreakLength(values)}` : 'Mark rest days'}
+        icon="moon"
+        loading={isSubmitting}
+        onPress={submitForm}
+      />
+    </Card>
+  );
+}
