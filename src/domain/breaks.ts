@@ -38,7 +38,7 @@ export function validateBreakRange(
   return {};
 }
 
-function groupConsecutiveDays(ascendingDays: Day[]): DayRange[] {
+export function groupConsecutiveDays(ascendingDays: Day[]): DayRange[] {
   const ranges: DayRange[] = [];
   for (const day of ascendingDays) {
     const lastRange = ranges.at(-1);
