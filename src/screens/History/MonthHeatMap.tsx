@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
 import type {DateData} from 'react-native-calendars';
+import {WEEKDAYS_FROM_MONDAY} from '../../../common/day';
 import type {Day} from '../../../common/day';
 import {AppText} from '../../components/AppText';
 import type {HeatMapDay} from '../../domain/heatMap';
@@ -22,7 +23,6 @@ interface MonthHeatMapProps {
 }
 
 const MONDAY = 1;
-const COLUMN_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 0,
@@ -53,7 +53,7 @@ function CalendarDay({date}: {date?: DateData}): ReactElement | null {
 function WeekdayHeader(): ReactElement {
   return (
     <View aria-hidden style={styles.header}>
-      {COLUMN_WEEKDAYS.map(weekday => (
+      {WEEKDAYS_FROM_MONDAY.map(weekday => (
         <AppText
           key={weekday}
           variant="caption"

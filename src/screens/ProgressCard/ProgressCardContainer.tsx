@@ -41,6 +41,7 @@ export function ProgressCardContainer({
     <View>
       <ListRow
         icon="image"
+        iconColorHex={ring.colorHex}
         title="Share progress card"
         subtitle="A picture of your ring and streak"
         onPress={() => setIsSheetVisible(true)}

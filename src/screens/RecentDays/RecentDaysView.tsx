@@ -10,7 +10,7 @@ import {useTheme} from '../../hooks/useTheme';
 import {SPACING} from '../../theme/metrics';
 import {formatDay} from '../../utils/formatDate';
 import {describeDay, formatCompletedDays} from '../../utils/formatHistory';
-import {formatAmountWithUnit} from '../../utils/formatNumber';
+import {formatAmount, formatAmountWithUnit} from '../../utils/formatNumber';
 import {BarChart, GOAL_LINE_PROPS} from './BarChart';
 import {computeAxisMaximum} from './barChartLayout';
 import {BarLabels} from './BarLabels';
@@ -19,6 +19,13 @@ interface RecentDaysViewProps {
   ring: Ring;
   days: UnlockedDay[];
   today: Day;
+}
+
+function formatGoalLabel(days: UnlockedDay[]): string {
+  const [goal, ...otherGoals] = new Set(days.map(day => day.goal));
+  return goal !== undefined && otherGoals.length === 0
+    ? `Goal ${formatAmount(goal)}`
+    : 'Each day’s goal';
 }
 
 export function RecentDaysView({
@@ -57,7 +64,7 @@ export function RecentDaysView({
             />
           </Svg>
           <AppText variant="caption" color="secondaryText">
-            Goal
+            {formatGoalLabel(days)}
           </AppText>
         </View>
         <BarChart days={days} colorHex={ring.colorHex} />

@@ -88,11 +88,13 @@ export function DailyRingDetail({
           )}
           {!archived && (
             <TakeBreakRow
+              colorHex={ring.colorHex}
               onPress={() => navigation.navigate('TakeBreak', {ringId})}
             />
           )}
           <ListRow
             icon="calendar"
+            iconColorHex={ring.colorHex}
             title="View history"
             subtitle="See and edit past days"
             onPress={openHistory}

@@ -1,6 +1,5 @@
 import {useFormik} from 'formik';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {getLaterDay} from '../../../common/day';
 import type {Day} from '../../../common/day';
 import {AppText} from '../../components/AppText';
@@ -20,7 +19,6 @@ import {
 import type {Break} from '../../domain/breaks';
 import type {Ring} from '../../domain/ring';
 import {useNativeViews} from '../../hooks/useNativeViews';
-import {SPACING} from '../../theme/metrics';
 import {ALL_RINGS_LABEL, formatBreakLength} from './formatBreak';
 
 interface BreakFormProps {
@@ -101,31 +99,25 @@ export function BreakForm({
           <ListRow
             title="First day"
             trailing={
-              <View>
-                {' '}
-                <DayPicker
-                  accessibilityLabel="First day"
-                  day={values.startDay}
-                  minimumDay={bounds.startDay}
-                  maximumDay={bounds.endDay}
-                  onChange={setStartDay}
-                />
-              </View>
+              <DayPicker
+                accessibilityLabel="First day"
+                day={values.startDay}
+                minimumDay={bounds.startDay}
+                maximumDay={bounds.endDay}
+                onChange={setStartDay}
+              />
             }
           />
           <ListRow
             title="Last day"
             trailing={
-              <View>
-                {' '}
-                <DayPicker
-                  accessibilityLabel="Last day"
-                  day={values.endDay}
-                  minimumDay={values.startDay}
-                  maximumDay={bounds.endDay}
-                  onChange={endDay => setFieldValue('endDay', endDay)}
-                />
-              </View>
+              <DayPicker
+                accessibilityLabel="Last day"
+                day={values.endDay}
+                minimumDay={values.startDay}
+                maximumDay={bounds.endDay}
+                onChange={endDay => setFieldValue('endDay', endDay)}
+              />
             }
           />
         </RowGroup>
