@@ -20,3 +20,19 @@ export function computeClusterCapacity(
 ): number {
   return isPro ? Infinity : Math.max(FREE_CLUSTER_LIMIT - clusterCount, 0);
 }
+
+/**
+ * Returns whether the free plan allows a ring in `clusterId`. An import or a
+ * refund can leave empty clusters beyond the limit, and those stay empty.
+ */
+export function isClusterWithinFreeLimit(
+  rings: readonly Pick<Ring, 'archived' | 'clusterId'>[],
+  clusterId: string,
+): boolean {
+  const usedClusterIds = new Set(
+    rings.filter(ring => !ring.archived).map(ring => ring.clusterId),
+  );
+  return (
+    usedClusterIds.has(clusterId) || usedClusterIds.size < FREE_CLUSTER_LIMIT
+  );
+}

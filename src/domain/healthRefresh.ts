@@ -42,6 +42,10 @@ function shouldReplaceValue(
   value: number,
   now: LocalDay,
 ): boolean {
+  if (stored.timeZone === null) {
+    // The last day of an imported file is usually incomplete.
+    return value > stored.value;
+  }
   const isToday = stored.day === now.day;
   if (stored.timeZone !== now.timeZone) {
     // The same date spans other hours after travel, which must not remove progress.

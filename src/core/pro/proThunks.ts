@@ -1,3 +1,5 @@
+import {isClusterWithinFreeLimit} from '../../domain/freeLimits';
+import {selectAllRings} from '../rings/ringSelectors';
 import {selectIsPro} from '../settings/settingsSlice';
 import type {AppThunk} from '../storeTypes';
 import {waitUntil} from '../waitUntil';
@@ -27,10 +29,19 @@ export function requirePro(reason: PaywallReason): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Resolves to true when one more ring or counter fits, opening the Paywall if none does. */
-export function requireRingCapacity(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) =>
-    selectRingCapacity(getState()) > 0 || dispatch(requirePro('rings'));
+/** Resolves to true when one more ring or counter fits in `clusterId`, opening the Paywall if none does. */
+export function requireRingCapacity(
+  clusterId: string,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (selectRingCapacity(getState()) === 0) {
+      return dispatch(requirePro('rings'));
+    }
+    if (!isClusterWithinFreeLimit(selectAllRings(getState()), clusterId)) {
+      return dispatch(requirePro('clusters'));
+    }
+    return true;
+  };
 }
 
 /** Resolves to true when one more cluster fits, opening the Paywall if none does. */
