@@ -1,3 +1,6 @@
+// Test workers inherit this locale, in which the tests expect numbers and times.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -47,6 +50,13 @@ module.exports = {
         `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
       ],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpLibraryMocks.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/e2e/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/test/e2e/support/globalTeardown.ts',
     },
   ],
 };
