@@ -79,7 +79,9 @@ export function ListRow({
           role={isRadio ? 'radio' : 'button'}
           accessibilityLabel={accessibilityLabel}
           aria-checked={checked}
-          aria-valuetext={[subtitle, value].filter(Boolean).join(', ')}
+          aria-valuetext={
+            [subtitle, value].filter(Boolean).join(', ') || undefined
+          }
           disabled={disabled}
           onPress={() => onPress()}
           style={styles.content}>

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../hooks/useTheme';
-import {RADII, SPACING} from '../theme/metrics';
+import {HEADER_HEIGHT, RADII, SPACING} from '../theme/metrics';
 import {MAX_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },

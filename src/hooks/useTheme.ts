@@ -1,7 +1,9 @@
-import {useColorScheme} from 'react-native';
-import {DARK_THEME, LIGHT_THEME} from '../theme/theme';
+import {createContext, useContext} from 'react';
+import {LIGHT_THEME} from '../theme/theme';
 import type {Theme} from '../theme/theme';
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

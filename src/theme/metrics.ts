@@ -14,6 +14,8 @@ export const OPACITY = {pressed: 0.6, disabled: 0.4, restDay: 0.35} as const;
 export const FLOATING_SHADOW = '0 6px 20px #0B0E2440';
 
 export const MIN_TARGET_SIZE = 44;
+/** Without the top safe-area inset. */
+export const HEADER_HEIGHT = 56;
 export const SCREEN_MARGIN = 10;
 export const CARD_PADDING = SPACING.xl;
 

@@ -7,7 +7,7 @@ import Toast from 'react-native-toast-message';
 import {TOAST_CONFIG} from '../../components/ToastBanner';
 import {selectToast} from '../../core/toast/toastSlice';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {SPACING} from '../../theme/metrics';
+import {HEADER_HEIGHT, SPACING} from '../../theme/metrics';
 
 const VISIBLE_DURATIONS_MS = {success: 2500, info: 4000, error: 6000};
 
@@ -30,7 +30,10 @@ export function ToastContainer(): ReactElement {
   return (
     <View style={styles.host}>
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-        <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />
+        <Toast
+          config={TOAST_CONFIG}
+          topOffset={insets.top + HEADER_HEIGHT + SPACING.sm}
+        />
       </FullWindowOverlay>
     </View>
   );
