@@ -10,7 +10,7 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 export type FriendsSection = 'friends' | 'challenges' | 'activity';
 
 export type StackParamList = {
-  Rings: undefined;
+  Rings: {clusterId?: string} | undefined;
   RingEditor: {ringId?: string; clusterId?: string} | undefined;
   ManageRings: undefined;
   RingDetail: {ringId: string};

@@ -7,6 +7,12 @@ import {
 import {getDeepLinkAction} from './getDeepLinkAction';
 
 it.each([
+  ['circlet://rings', 'RingsTab', {screen: 'Rings'}],
+  [
+    'circlet://clusters/game',
+    'RingsTab',
+    {screen: 'Rings', params: {clusterId: 'game'}},
+  ],
   [HISTORY_URL, 'HistoryTab', {screen: 'History'}],
   [
     ACTIVITY_URL,

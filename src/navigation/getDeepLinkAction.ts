@@ -7,7 +7,10 @@ const PATH_CONFIG = {
   screens: {
     RingsTab: {
       initialRouteName: 'Rings',
-      screens: {Rings: 'rings', RingDetail: 'rings/:ringId'},
+      screens: {
+        Rings: {path: 'clusters/:clusterId', alias: ['rings']},
+        RingDetail: 'rings/:ringId',
+      },
     },
     HistoryTab: {screens: {History: 'history'}},
     FriendsTab: {
