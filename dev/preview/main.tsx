@@ -1,9 +1,10 @@
 import {setWasmUrl} from '@lottiefiles/dotlottie-react';
 import {createRoot} from 'react-dom/client';
+import {AccessibilityInfo} from 'react-native';
 import {App} from '../../src/App';
 import {loadSampleData} from '../sampleData/loadSampleData';
 import {ControlPanel} from './panel/ControlPanel';
-import {startPhone} from './startPhone';
+import {DEFAULT_PHONE_NAME, startPhone} from './startPhone';
 import {browserViews} from './views/browserViews';
 
 const DEV_SERVER_URL = 'http://127.0.0.1:3000';
@@ -13,10 +14,13 @@ async function startPreview(): Promise<void> {
   setWasmUrl(
     '/assets/node_modules/@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm',
   );
+  // react-native-web has only the variant without options.
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
 
   const parameters = new URLSearchParams(window.location.search);
   const phone = await startPhone(
-    parameters.get('phone') ?? 'default',
+    parameters.get('phone') ?? DEFAULT_PHONE_NAME,
     parameters.get('apiUrl') ?? DEV_SERVER_URL,
   );
   // For the browser's console and for browser tests.

@@ -5,9 +5,13 @@ import {createFakeServices} from '../fakes/createFakeServices';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {FakeClock} from '../fakes/FakeClock';
 import {SqlJsDatabase} from '../fakes/SqlJsDatabase';
+import {SAMPLE_ACCOUNTS} from '../testAccounts';
 import {BrowserFiles} from './BrowserFiles';
 import {openDatabaseFileStore} from './databaseFileStore';
 import {persistFakeState} from './persistFakeState';
+import {startRemotePushes} from './startRemotePushes';
+
+export const DEFAULT_PHONE_NAME = 'default';
 
 export interface Phone {
   name: string;
@@ -46,7 +50,10 @@ export async function startPhone(name: string, apiUrl: string): Promise<Phone> {
     files: new BrowserFiles(),
   };
   const eraseFakeState = persistFakeState(services, name);
+  services.appleSignIn.account ??=
+    SAMPLE_ACCOUNTS[name === DEFAULT_PHONE_NAME ? 0 : 1];
 
+  startRemotePushes(services);
   emitMinuteChanges(clock);
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) {

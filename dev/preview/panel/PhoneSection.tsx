@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {DEFAULT_PHONE_NAME} from '../startPhone';
 import type {Phone} from '../startPhone';
 import {PanelSection} from './PanelSection';
 
@@ -10,7 +11,8 @@ function failWriteStatement(sql: string): void {
 
 export function PhoneSection({phone}: {phone: Phone}): ReactElement {
   const {database} = phone.services;
-  const otherPhoneName = phone.name === 'default' ? 'second' : 'default';
+  const otherPhoneName =
+    phone.name === DEFAULT_PHONE_NAME ? 'second' : DEFAULT_PHONE_NAME;
 
   async function resetPhone(): Promise<void> {
     await phone.eraseData();
