@@ -22,6 +22,16 @@ export const putSnapshotRequest: RequestDefinition<SharedRingSnapshot> = {
   }),
 };
 
+export const deleteSnapshotsRequest: RequestDefinition<{ringId: string}> = {
+  kind: 'deleteSnapshots',
+  build: ({ringId}) => ({
+    method: 'DELETE',
+    url: `/snapshots/${ringId}`,
+    failureMessage: 'Couldn’t stop sharing a ring.',
+    coalescingKey: ringId,
+  }),
+};
+
 /** Takes the ids of all shared rings. The server deletes the snapshots of any other ring. */
 export const putSharedRingsRequest: RequestDefinition<string[]> = {
   kind: 'putSharedRings',

@@ -1,12 +1,15 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {FeedResponse} from '../../../common/api/feed';
 import type {Friend} from '../../../common/api/friends';
-import {FREE_FRIEND_LIMIT} from '../../../common/limits';
+import {getDayInTimeZone} from '../../../common/day';
+import {DAILY_NUDGE_LIMIT, FREE_FRIEND_LIMIT} from '../../../common/limits';
 import {addFriendRequest} from '../../services/friends.api';
 import {matchesDefinition} from '../../services/queuedRequest';
+import {selectLocalTime} from '../clock/clockSlice';
 import {
   createCachedDataSelector,
   createPendingRequestsSelector,
+  selectFetchedAt,
 } from '../friendCache/friendCacheSelectors';
 import type {RootState} from '../storeTypes';
 import {applyFriendsRequest} from './applyFriendsRequest';
@@ -34,6 +37,18 @@ export function selectFriend(
   friendId: string,
 ): Friend | undefined {
   return selectFriends(state).find(friend => friend.userId === friendId);
+}
+
+/** The cached count applies only on the day that it was fetched. */
+export function selectRemainingNudgeCount(
+  state: RootState,
+  friend: Friend,
+): number {
+  const {at, day, timeZone} = selectLocalTime(state);
+  const fetchedAt = new Date(selectFetchedAt(state, 'Friends') ?? at);
+  return getDayInTimeZone(fetchedAt, timeZone) < day
+    ? DAILY_NUDGE_LIMIT
+    : friend.remainingNudgeCount;
 }
 
 export function selectIncomingRequestCount(state: RootState): number {

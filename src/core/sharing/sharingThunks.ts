@@ -5,6 +5,7 @@ import {findRing} from '../../database/ringRepository';
 import type {DaySummary} from '../../domain/daySummary';
 import type {Ring} from '../../domain/ring';
 import {
+  deleteSnapshotsRequest,
   putSharedRingsRequest,
   putSnapshotRequest,
   SHARED_DAY_COUNT,
@@ -22,7 +23,7 @@ function buildSnapshot(
   return {ringId, name, colorHex, unit, day, value, goal, active};
 }
 
-/** Queues the list of shared rings, and discards the unsent snapshots of all others. */
+/** Queues the list of shared rings, and removes the sent and unsent snapshots of all others. */
 export function enqueueSharedRingIds(): AppThunk {
   return (dispatch, getState) => {
     const sharedRingIds = selectSharedRingIds(getState());
@@ -34,6 +35,7 @@ export function enqueueSharedRingIds(): AppThunk {
     );
     for (const ringId of Object.keys(selectSharedHistories(getState()))) {
       if (!sharedRingIds.includes(ringId)) {
+        dispatch(enqueueRequest(deleteSnapshotsRequest, {ringId}));
         dispatch(sharedHistoryDeleted(ringId));
       }
     }

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {signedOut} from '../../core/account/accountSlice';
+import {deleteAccount} from '../../core/account/authThunks';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {SPACING} from '../../theme/metrics';
+
+export function AccountActionsCard(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [prompt, setPrompt] = useState<'signOut' | 'delete' | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    setIsDeleting(true);
+    await dispatch(deleteAccount());
+    setIsDeleting(false);
+    setPrompt(null);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <RowGroup>
+        <ListRow
+          title="Sign out"
+          icon="log-out"
+          onPress={() => setPrompt('signOut')}
+        />
+        <ListRow
+          title="Delete account"
+          icon="trash"
+          destructive
+          onPress={() => setPrompt('delete')}
+        />
+      </RowGroup>
+      <ConfirmDialog
+        visible={prompt === 'signOut'}
+        title="Sign out?"
+        message="Friends won’t see your rings until you sign in again. Your rings and history stay on this iPhone."
+        confirmLabel="Yes, sign out"
+        onConfirm={() => dispatch(signedOut())}
+        onCancel={() => setPrompt(null)}
+      />
+      <ConfirmDialog
+        visible={prompt === 'delete'}
+        title="Delete your account?"
+        message="This permanently removes your profile, friends, shared progress and challenges. Your rings, history and Pro stay on this iPhone."
+        confirmLabel="Delete"
+        destructive
+        loading={isDeleting}
+        onConfirm={confirmDeletion}
+        onCancel={() => setPrompt(null)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: SPACING.sm},
+});

@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {CardList} from '../../components/CardList';
+import {EmptyState} from '../../components/EmptyState';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {
+  selectFriends,
+  selectFriendsResponse,
+} from '../../core/friends/friendSelectors';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useGetFriendsQuery} from '../../services/friends.api';
+import {FirstLoadCard} from '../CacheStatus/FirstLoadCard';
+import {OfflineNotice} from '../CacheStatus/OfflineNotice';
+import {UpdatedTime} from '../CacheStatus/UpdatedTime';
+import {AddFriendCard} from './AddFriendCard';
+import {FriendRow} from './FriendRow';
+import {IncomingRequestsCard} from './IncomingRequestsCard';
+import {OutgoingRequestsCard} from './OutgoingRequestsCard';
+import {SharedRingsCard} from './SharedRingsCard';
+
+export function FriendListContainer(): ReactElement {
+  const query = useGetFriendsQuery();
+  useRefetchOnFocus(query.refetch);
+  const response = useAppSelector(selectFriendsResponse);
+  const friends = useAppSelector(selectFriends);
+
+  if (response === undefined) {
+    return (
+      <ScreenScrollView>
+        <FirstLoadCard subject="your friends" query={query} />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <CardList
+      title="Today"
+      accessory={<UpdatedTime tag="Friends" />}
+      items={friends}
+      getKey={friend => friend.userId}
+      renderRow={friend => <FriendRow friend={friend} />}
+      emptyState={
+        <EmptyState
+          icon="people"
+          title="No friends yet"
+          message="Send a friend your code, or enter theirs."
+        />
+      }
+      header={
+        <>
+          {query.error && (
+            <OfflineNotice tag="Friends" onRetry={query.refetch} />
+          )}
+          <IncomingRequestsCard requests={response.incomingRequests} />
+        </>
+      }
+      footer={
+        <>
+          <AddFriendCard />
+          <OutgoingRequestsCard requests={response.outgoingRequests} />
+          <SharedRingsCard />
+        </>
+      }
+      onRefresh={query.refetch}
+    />
+  );
+}
