@@ -27,7 +27,6 @@ function buildBundle(): void {
     '--entry-file=index.ts',
     `--bundle-output=${BUNDLE_PATH}`,
     `--sourcemap-output=${SOURCE_MAP_PATH}`,
-    `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     `--assets-dest=${OUTPUT_DIRECTORY}`,
   ]);
 }
@@ -36,11 +35,14 @@ function assertNoDevelopmentModules(): void {
   const {sources}: {sources: string[]} = JSON.parse(
     readFileSync(SOURCE_MAP_PATH, 'utf8'),
   );
-  if (!sources.includes('index.ts')) {
-    throw new Error(`${SOURCE_MAP_PATH} does not list project-relative paths`);
+  const modulePaths = sources.map(source =>
+    path.relative(PROJECT_DIRECTORY, source),
+  );
+  if (!modulePaths.includes('index.ts')) {
+    throw new Error(`${SOURCE_MAP_PATH} does not list index.ts`);
   }
-  const developmentModules = sources.filter(source =>
-    DEVELOPMENT_MODULE_PATTERN.test(source),
+  const developmentModules = modulePaths.filter(modulePath =>
+    DEVELOPMENT_MODULE_PATTERN.test(modulePath),
   );
   if (developmentModules.length > 0) {
     throw new Error(
