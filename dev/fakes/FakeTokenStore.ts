@@ -1,7 +1,11 @@
 import type {TokenStore} from '../../src/services/TokenStore';
+import {createEmitter} from '../../src/utils/createEmitter';
 
 export class FakeTokenStore implements TokenStore {
   token: string | null = null;
+
+  private readonly deletions = createEmitter();
+  readonly onDelete = this.deletions.subscribe;
 
   async getToken(): Promise<string | null> {
     return this.token;
@@ -13,5 +17,6 @@ export class FakeTokenStore implements TokenStore {
 
   async deleteToken(): Promise<void> {
     this.token = null;
+    this.deletions.emit();
   }
 }

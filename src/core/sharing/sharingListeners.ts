@@ -13,7 +13,7 @@ import {enqueueRequest} from '../syncQueue/syncQueueThunks';
 import {showWriteError} from '../toast/showWriteError';
 import {selectSharedRingIds} from './sharingSelectors';
 import {
-  enqueueChangedSnapshots,
+  enqueuePastDayChanges,
   enqueueSharedRingIds,
   loadExpectedSnapshots,
 } from './sharingThunks';
@@ -46,7 +46,7 @@ export function startSharingListeners({
     if (!todaySnapshot || !selectSharedRingIds(getState()).includes(ringId)) {
       return;
     }
-    dispatch(enqueueChangedSnapshots(ringId, snapshots));
+    dispatch(enqueuePastDayChanges(ringId, snapshots));
     if (!shallowEqual(todaySnapshot, todaySnapshotsByRingId.get(ringId))) {
       todaySnapshotsByRingId.set(ringId, todaySnapshot);
       dispatch(enqueueRequest(putSnapshotRequest, todaySnapshot));

@@ -68,14 +68,14 @@ export function loadExpectedSnapshots(
   };
 }
 
-/** Queues each of `snapshots` whose value differs from the server's. */
-export function enqueueChangedSnapshots(
+/** Queues the past days of `snapshots` whose values differ from the server's, and records every value. */
+export function enqueuePastDayChanges(
   ringId: string,
   snapshots: SharedRingSnapshot[],
 ): AppThunk {
   return (dispatch, getState) => {
     const history = selectSharedHistories(getState())[ringId];
-    for (const snapshot of snapshots) {
+    for (const snapshot of snapshots.slice(0, -1)) {
       if (snapshot.value !== (history?.valuesByDay[snapshot.day] ?? 0)) {
         dispatch(enqueueRequest(putSnapshotRequest, snapshot));
       }

@@ -57,7 +57,7 @@ export function describeFeedItem(
   switch (type) {
     case 'nudge':
       return {
-        icon: 'hand-right',
+        icon: 'megaphone',
         colorHex: BRAND_COLORS.magenta,
         subject: payload.user.displayName,
         predicate: payload.ring

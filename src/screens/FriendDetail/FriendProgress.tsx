@@ -81,7 +81,7 @@ export function FriendProgress({friend}: FriendProgressProps): ReactElement {
         <View style={styles.buttons}>
           <Button
             label="Nudge"
-            icon="hand-right"
+            icon="megaphone"
             loading={isNudging}
             disabled={remainingNudgeCount === 0}
             onPress={() => nudgeFriend(null)}

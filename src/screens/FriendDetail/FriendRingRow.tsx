@@ -57,7 +57,7 @@ export function FriendRingRow({
       </View>
       {!ring.completed && !isRestDay && (
         <IconButton
-          icon="hand-right"
+          icon="megaphone"
           accessibilityLabel={`Nudge about ${name}`}
           variant="secondary"
           colorHex={ring.colorHex}
