@@ -1,3 +1,4 @@
+import type {DeviceSnapshot} from '../../src/domain/deviceSnapshot';
 import type {RingEvent} from '../../src/domain/ringEvent';
 import type {
   DeviceSyncService,
@@ -32,12 +33,21 @@ export class FakeDeviceSync implements DeviceSyncService {
     await this.deleteInboxFiles(fileNames);
   }
 
-  /** Simulates a widget, Siri or the watch writing `event` to the inbox. */
-  deliverEvent(event: RingEvent): void {
+  readSnapshot(): DeviceSnapshot | null {
+    return this.snapshotJson === null ? null : JSON.parse(this.snapshotJson);
+  }
+
+  /** Writes `event` to the inbox without notifying the app. */
+  writeEvent(event: RingEvent): void {
     this.inboxFiles.push({
       fileName: `${event.id}.json`,
       content: JSON.stringify(event),
     });
+  }
+
+  /** Simulates a log from a widget, Siri or the watch. */
+  deliverEvent(event: RingEvent): void {
+    this.writeEvent(event);
     this.inboxChanges.emit();
   }
 }

@@ -1,5 +1,6 @@
 import type {DeviceSyncService} from '../services/DeviceSyncService';
-import NativeDeviceSync from './specs/NativeDeviceSync';
+import {NativeDeviceSync} from './specs/NativeDeviceSync';
+import {subscribeToNativeEvent} from './subscribeToNativeEvent';
 
 export function createDeviceSyncService(): DeviceSyncService {
   return {
@@ -9,9 +10,11 @@ export function createDeviceSyncService(): DeviceSyncService {
     deleteInboxFiles: fileNames => NativeDeviceSync.deleteInboxFiles(fileNames),
     quarantineInboxFiles: fileNames =>
       NativeDeviceSync.quarantineInboxFiles(fileNames),
-    onInboxChange(handler) {
-      const subscription = NativeDeviceSync.onInboxChange(handler);
-      return () => subscription.remove();
-    },
+    onInboxChange: handler =>
+      subscribeToNativeEvent(
+        NativeDeviceSync.onInboxChange,
+        NativeDeviceSync.startEvents,
+        handler,
+      ),
   };
 }
