@@ -1,0 +1,7 @@
+/** A file that cannot be imported or restored. `message` is shown to the user. */
+export class ImportError extends Error {
+  override name = 'ImportError';
+}
+
+export const DAMAGED_FILE_MESSAGE =
+  'This file is incomplete or damaged. Save or export it again, then choose the new copy.';
