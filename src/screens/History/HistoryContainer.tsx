@@ -4,6 +4,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {exportHistory} from '../../core/export/exportThunks';
 import {selectHistoryRings} from '../../core/history/historySelectors';
+import {selectToday} from '../../core/rings/ringSelectors';
+import {getMonthStart} from '../../domain/historyPeriod';
 import {useAppNavigation} from '../../hooks/routes';
 import type {RouteProps} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
@@ -16,6 +18,7 @@ import {RingPicker} from './RingPicker';
 export function HistoryContainer({route}: RouteProps<'History'>): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
   const rings = useAppSelector(selectHistoryRings);
   const ring = rings.find(({id}) => id === route.params?.ringId) ?? rings[0];
 
@@ -43,7 +46,8 @@ export function HistoryContainer({route}: RouteProps<'History'>): ReactElement {
         selectedRingId={ring.id}
         onSelect={ringId => navigation.setParams({ringId})}
       />
-      <PeriodContainer ring={ring} />
+      {/* The key returns the calendar to the current month when a new one begins. */}
+      <PeriodContainer key={getMonthStart(today)} ring={ring} today={today} />
       <RecentDaysContainer ring={ring} />
       <HistoryActionsCard
         onOpenRing={() => navigation.navigate('RingDetail', {ringId: ring.id})}

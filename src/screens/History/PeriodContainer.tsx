@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import type {ReactElement} from 'react';
-import {addDays, getEarlierDay} from '../../../common/day';
+import {addDays} from '../../../common/day';
 import type {Day} from '../../../common/day';
 import {Card} from '../../components/Card';
 import {ErrorState} from '../../components/ErrorState';
@@ -9,9 +9,9 @@ import type {SegmentOption} from '../../components/SegmentedControl';
 import {Skeleton} from '../../components/Skeleton';
 import {loadPeriodHistory} from '../../core/history/historyQueries';
 import {requirePro} from '../../core/pro/proThunks';
-import {selectRingProgress, selectToday} from '../../core/rings/ringSelectors';
+import {selectRingProgress} from '../../core/rings/ringSelectors';
 import {selectIsPro} from '../../core/settings/settingsSlice';
-import type {HeatMapDay, UnlockedDay} from '../../domain/heatMap';
+import type {HeatMapDay} from '../../domain/heatMap';
 import {getPeriod} from '../../domain/historyPeriod';
 import type {PeriodKind} from '../../domain/historyPeriod';
 import type {Ring} from '../../domain/ring';
@@ -25,6 +25,7 @@ import {StatisticsCard} from './StatisticsCard';
 
 interface PeriodContainerProps {
   ring: Ring;
+  today: Day;
 }
 
 const PERIOD_OPTIONS: SegmentOption<PeriodKind>[] = [
@@ -36,42 +37,41 @@ const PERIOD_OPTIONS: SegmentOption<PeriodKind>[] = [
 const BACKFILL_DAY_COUNT = 365;
 
 /** The heat map and the statistics of the selected month or year. */
-export function PeriodContainer({ring}: PeriodContainerProps): ReactElement {
+export function PeriodContainer({
+  ring,
+  today,
+}: PeriodContainerProps): ReactElement {
   const dispatch = useAppDispatch();
-  const today = useAppSelector(selectToday);
   const isPro = useAppSelector(selectIsPro);
   const historyStartDay = useAppSelector(
     state => selectRingProgress(state, ring.id)?.historyStartDay ?? today,
   );
   const [periodKind, setPeriodKind] = useState<PeriodKind>('month');
-  // `null` follows `today` into a new month.
-  const [selectedDay, setSelectedDay] = useState<Day | null>(null);
-  const [sheetDay, setSheetDay] = useState<UnlockedDay | null>(null);
+  const [selectedDay, setSelectedDay] = useState(today);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const periodDay = getEarlierDay(selectedDay ?? today, today);
   const result = useRingQuery(
     useCallback(
       database =>
         loadPeriodHistory(database, {
           ringId: ring.id,
-          period: getPeriod(periodKind, periodDay),
+          period: getPeriod(periodKind, selectedDay),
           today,
           isPro,
         }),
-      [ring.id, periodKind, periodDay, today, isPro],
+      [ring.id, periodKind, selectedDay, today, isPro],
     ),
   );
+  const history = result.status === 'loaded' ? result.data : undefined;
+  const sheetDay = history?.days.find(({day}) => day === selectedDay);
 
-  function unlockHistory(): void {
-    dispatch(requirePro('history'));
+  function unlockHistory(): Promise<boolean> {
+    return dispatch(requirePro('history'));
   }
 
-  function openDay(heatMapDay: HeatMapDay): void {
-    if (heatMapDay.shade === 'locked') {
-      unlockHistory();
-    } else {
-      setSheetDay(heatMapDay);
+  async function openDay({day, shade}: HeatMapDay): Promise<void> {
+    if (shade !== 'locked' || (await unlockHistory())) {
+      setSelectedDay(day);
       setIsSheetVisible(true);
     }
   }
@@ -90,7 +90,7 @@ export function PeriodContainer({ring}: PeriodContainerProps): ReactElement {
           onChange={setPeriodKind}
         />
         <PeriodStepper
-          period={getPeriod(periodKind, periodDay)}
+          period={getPeriod(periodKind, selectedDay)}
           bounds={{
             startDay: addDays(historyStartDay, -BACKFILL_DAY_COUNT),
             endDay: today,
@@ -105,10 +105,10 @@ export function PeriodContainer({ring}: PeriodContainerProps): ReactElement {
             onRetry={result.retry}
           />
         )}
-        {result.status === 'loaded' && (
+        {history && (
           <HeatMapView
             ring={ring}
-            history={result.data}
+            history={history}
             today={today}
             onOpenDay={openDay}
             onOpenMonth={openMonth}
@@ -116,10 +116,8 @@ export function PeriodContainer({ring}: PeriodContainerProps): ReactElement {
           />
         )}
       </Card>
-      {result.status === 'loaded' && (
-        <StatisticsCard ring={ring} history={result.data} />
-      )}
-      {sheetDay && (
+      {history && <StatisticsCard ring={ring} history={history} />}
+      {sheetDay && sheetDay.shade !== 'locked' && (
         <DaySheetContainer
           visible={isSheetVisible}
           ring={ring}

@@ -38,7 +38,11 @@ export function RingDetailContainer({
   const action = {
     label: 'Go to Rings',
     onPress: () =>
-      navigation.navigate('RingsTab', {screen: 'Rings', pop: true}),
+      navigation.navigate('RingsTab', {
+        screen: 'Rings',
+        params: {clusterId: ring?.clusterId},
+        pop: true,
+      }),
   };
   return (
     <Screen title={ring?.name ?? 'Ring'} onBack={navigation.goBack}>

@@ -5,8 +5,6 @@ import type {Day} from '../../../common/day';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Chip} from '../../components/Chip';
-import {ChipGroup} from '../../components/ChipGroup';
 import {FormField} from '../../components/FormField';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
@@ -19,12 +17,13 @@ import {
 import type {Break} from '../../domain/breaks';
 import type {Ring} from '../../domain/ring';
 import {useNativeViews} from '../../hooks/useNativeViews';
-import {ALL_RINGS_LABEL, formatBreakLength} from './formatBreak';
+import {BreakRingsField} from './BreakRingsField';
+import {formatBreakLength} from './formatBreak';
 
 interface BreakFormProps {
   rings: Ring[];
-  /** `undefined` selects all rings. */
-  initialRingId: string | undefined;
+  /** `null` selects all rings. */
+  initialRingId: string | null;
   today: Day;
   onSubmit: (newBreak: Break) => Promise<void>;
 }
@@ -52,7 +51,7 @@ export function BreakForm({
     validate: range => validateBreakRange(range, today),
     onSubmit: ({ringId, startDay, endDay}) =>
       onSubmit({
-        ringIds: ringId === undefined ? rings.map(ring => ring.id) : [ringId],
+        ringIds: ringId === null ? rings.map(ring => ring.id) : [ringId],
         startDay,
         endDay,
       }),
@@ -71,32 +70,18 @@ export function BreakForm({
       <AppText color="secondaryText">
         Rest days neither add to a streak nor end it. Anything you log is kept.
       </AppText>
-      <FormField label="Rings">
-        <ChipGroup>
-          <Chip
-            role="radio"
-            label={ALL_RINGS_LABEL}
-            selected={values.ringId === undefined}
-            onPress={() => setFieldValue('ringId', undefined)}
-          />
-          {rings.map(ring => (
-            <Chip
-              key={ring.id}
-              role="radio"
-              label={ring.name}
-              colorHex={ring.colorHex}
-              selected={values.ringId === ring.id}
-              onPress={() => setFieldValue('ringId', ring.id)}
-            />
-          ))}
-        </ChipGroup>
-      </FormField>
       <FormField
-        label="Dates"
+        label="Your break"
         hint={LIMITS_HINT}
         error={errors.startDay ?? errors.endDay}>
         <RowGroup>
+          <BreakRingsField
+            rings={rings}
+            ringId={values.ringId}
+            onChange={ringId => setFieldValue('ringId', ringId)}
+          />
           <ListRow
+            icon="moon"
             title="First day"
             trailing={
               <DayPicker
@@ -109,6 +94,7 @@ export function BreakForm({
             }
           />
           <ListRow
+            icon="sunny"
             title="Last day"
             trailing={
               <DayPicker

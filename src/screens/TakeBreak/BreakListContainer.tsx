@@ -82,9 +82,11 @@ export function BreakListContainer({
         <ConfirmDialog
           visible
           destructive
-          title="Remove rest days?"
-          message={`${formatDayRange(breakToRemove)} will count again, and a missed day ends a streak.`}
-          confirmLabel="Remove"
+          title="Count these days again?"
+          message={`${formatDayRange(breakToRemove)} will follow the usual schedule, so a missed day will end a streak.`}
+          confirmLabel={
+            breakToRemove.endDay < today ? 'Remove break' : 'End break'
+          }
           onConfirm={() => removeBreak(breakToRemove)}
           onCancel={() => setBreakToRemove(null)}
         />

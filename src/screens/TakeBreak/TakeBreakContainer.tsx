@@ -44,7 +44,7 @@ export function TakeBreakContainer({
         <>
           <BreakForm
             rings={rings}
-            initialRingId={route.params?.ringId}
+            initialRingId={route.params?.ringId ?? null}
             today={today}
             onSubmit={saveBreak}
           />
