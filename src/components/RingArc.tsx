@@ -1,4 +1,4 @@
-import {memo, useEffect} from 'react';
+import {useEffect} from 'react';
 import type {ReactElement} from 'react';
 import Animated, {
   Easing,
@@ -23,7 +23,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const TIMING_CONFIG = {duration: 600, easing: Easing.out(Easing.cubic)};
 
 /** One track and its arc, which runs clockwise from the top. */
-export const RingArc = memo(function RingArc({
+export function RingArc({
   center,
   radius,
   strokeWidth,
@@ -64,4 +64,4 @@ export const RingArc = memo(function RingArc({
       />
     </G>
   );
-});
+}

@@ -14,6 +14,13 @@ function parseChannels(colorHex: string): Channels {
   return [parseChannel(1), parseChannel(3), parseChannel(5)];
 }
 
+function formatChannels(channels: number[]): string {
+  const digits = channels.map(channel =>
+    Math.round(channel).toString(16).padStart(2, '0'),
+  );
+  return `#${digits.join('').toUpperCase()}`;
+}
+
 function linearizeChannel(channel: number): number {
   const fraction = channel / 255;
   return fraction <= 0.04045
@@ -48,11 +55,16 @@ export function mixColors(
 ): string {
   const start = parseChannels(startHex);
   const end = parseChannels(endHex);
-  const mixChannel = (index: 0 | 1 | 2): string =>
-    Math.round(start[index] + (end[index] - start[index]) * fraction)
-      .toString(16)
-      .padStart(2, '0');
-  return `#${mixChannel(0)}${mixChannel(1)}${mixChannel(2)}`.toUpperCase();
+  const mixChannel = (index: 0 | 1 | 2): number =>
+    start[index] + (end[index] - start[index]) * fraction;
+  return formatChannels([mixChannel(0), mixChannel(1), mixChannel(2)]);
+}
+
+/** Multiplies each channel by `factor`. Unlike mixing with white, this keeps the saturation. */
+export function brightenColor(colorHex: string, factor: number): string {
+  return formatChannels(
+    parseChannels(colorHex).map(channel => Math.min(channel * factor, 255)),
+  );
 }
 
 /** Returns white or black, with at least 4.5:1 contrast on `fillHex`. */

@@ -3,6 +3,8 @@ import type {Colors} from './colors';
 import {
   GRAPHIC_CONTRAST_RATIO,
   TEXT_CONTRAST_RATIO,
+  brightenColor,
+  computeContrastRatio,
   ensureContrast,
   mixColors,
 } from './contrast';
@@ -18,12 +20,21 @@ export interface Theme {
 }
 
 const TINT_FRACTION = 0.13;
+const DARK_BRIGHTNESS_FACTOR = 1.35;
 
 function createTheme(colors: Colors, isDark: boolean): Theme {
   function getRingColor(colorHex: string): string {
-    return isDark
-      ? ensureContrast(colorHex, colors.track, GRAPHIC_CONTRAST_RATIO)
-      : colorHex;
+    if (
+      !isDark ||
+      computeContrastRatio(colorHex, colors.track) >= GRAPHIC_CONTRAST_RATIO
+    ) {
+      return colorHex;
+    }
+    return ensureContrast(
+      brightenColor(colorHex, DARK_BRIGHTNESS_FACTOR),
+      colors.track,
+      GRAPHIC_CONTRAST_RATIO,
+    );
   }
 
   function getTintedColors(colorHex: string): ColorPair {
