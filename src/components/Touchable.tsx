@@ -18,6 +18,8 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      // iOS has no tab trait, so VoiceOver would not announce this role.
+      aria-valuetext={role === 'tab' ? 'tab' : undefined}
       disabled={disabled}
       style={({pressed}) => [
         styles.target,
