@@ -3,7 +3,7 @@ import path from 'node:path';
 import {getErrorMessage} from '../common/getErrorMessage';
 import {startPreviewServer} from './preview/startPreviewServer';
 
-const PREVIEW_PORT = 8081;
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8081);
 
 async function startDevelopment(): Promise<void> {
   // The child inherits the tsx loader. If it exits, the app runs offline.

@@ -61,7 +61,6 @@ export async function startPreviewServer(port: number): Promise<PreviewServer> {
   const config = mergeConfig(defaultConfig, {
     watchFolders: [PROJECT_ROOT],
     server: {port},
-    maxWorkers: 2,
     reporter: {
       update: event => {
         if (event.type === 'bundling_error') {

@@ -34,7 +34,7 @@ body {
 }
 
 #panel {
-  width: 360px;
+  width: 380px;
   max-height: min(864px, 100dvh - 28px);
   overflow-y: auto;
 }

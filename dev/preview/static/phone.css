@@ -93,3 +93,22 @@ input:focus {
   border-radius: 3px;
   background: CanvasText;
 }
+
+/* Draws a switch's track and thumb as on iOS. */
+div:has(> input[role='switch']) {
+  width: 51px;
+  height: 31px;
+}
+div:has(> input[role='switch']) > :first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+div:has(+ input[role='switch']) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  background: white !important;
+}
+div:has(+ input[role='switch']:checked) {
+  left: 20px;
+}
