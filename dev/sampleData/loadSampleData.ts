@@ -1,4 +1,5 @@
 import {addDays} from '../../common/day';
+import {refreshHealthRings} from '../../src/core/health/healthThunks';
 import {completeOnboarding} from '../../src/core/onboarding/onboardingThunks';
 import {commitWrite} from '../../src/core/rings/commitWrite';
 import type {AppStore} from '../../src/core/storeTypes';
@@ -10,7 +11,7 @@ import {
   listClusters,
 } from '../../src/database/clusterRepository';
 import type {Transaction} from '../../src/database/Database';
-import {insertRows} from '../../src/database/insertRows';
+import {saveHealthValues} from '../../src/database/healthRepository';
 import {refreshRingProgress} from '../../src/database/refreshRingProgress';
 import {saveRevision} from '../../src/database/revisionRepository';
 import {getNextRingOrder, upsertRing} from '../../src/database/ringRepository';
@@ -65,15 +66,14 @@ async function insertSampleRing(
   if (ring.source === 'manual') {
     await applyRingEvents(transaction, generateEntries(ring, now));
   } else {
-    await insertRows(
+    await saveHealthValues(
       transaction,
-      'INSERT INTO day_values (ring_id, day, value, time_zone) VALUES :rows',
-      generatePastValues(ring, now.day).map(([day, value]) => [
-        ringId,
+      ringId,
+      generatePastValues(ring, now.day).map(([day, value]) => ({
         day,
         value,
-        now.timeZone,
-      ]),
+        timeZone: now.timeZone,
+      })),
     );
   }
   await refreshRingProgress(transaction, ringId, now.day);
@@ -118,5 +118,6 @@ export async function loadSampleData(
       replaceClusters(transaction, clusters, now),
     ),
   );
+  await store.dispatch(refreshHealthRings());
   store.dispatch(completeOnboarding());
 }
