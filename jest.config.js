@@ -1,6 +1,3 @@
-// Test workers inherit this locale, in which the tests expect numbers and times.
-process.env.LC_ALL = 'en_US.UTF-8';
-
 const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
