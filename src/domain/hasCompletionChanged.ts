@@ -1,28 +1,31 @@
 import {roundAmount} from '../../common/roundAmount';
 import type {RingProgress} from './ringProgress';
 
-/** Returns how many of today's entries took the ring from incomplete to complete. */
-function countCompletions({today, todayEntries}: RingProgress): number {
-  let entrySum = 0;
-  let completionCount = 0;
-  for (const {delta} of [...todayEntries].reverse()) {
-    const nextSum = roundAmount(entrySum + delta);
-    if (entrySum < today.goal && nextSum >= today.goal) {
-      completionCount += 1;
-    }
-    entrySum = nextSum;
-  }
-  return completionCount;
+function serializeCompletion({
+  recentDays,
+  upcomingRestDays,
+}: RingProgress): string {
+  return JSON.stringify([
+    recentDays.map(({active, completed}) => [active, completed]),
+    upcomingRestDays,
+  ]);
 }
 
-function serializeCompletion(progress: RingProgress): string {
-  return JSON.stringify([
-    progress.recentDays.map(({active, completed}) => [active, completed]),
-    progress.upcomingRestDays,
-    // One import can hold a completion, for which Swift removed the reminder,
-    // and the decrement that reverses it.
-    progress.today.completed ? 0 : countCompletions(progress),
-  ]);
+/**
+ * One import can hold both a completion, for which Swift removed the reminder,
+ * and the decrement that reverses it.
+ */
+function hasReversedCompletion(
+  {today, todaySum, todayEntries}: RingProgress,
+  previousProgress: RingProgress,
+): boolean {
+  const previousIds = new Set(previousProgress.todayEntries.map(({id}) => id));
+  const subtractedAmount = todayEntries
+    .filter(({id, delta}) => delta < 0 && !previousIds.has(id))
+    .reduce((amount, {delta}) => amount - delta, 0);
+  return (
+    !today.completed && roundAmount(todaySum + subtractedAmount) >= today.goal
+  );
 }
 
 /** Returns whether a recent or upcoming day was completed, reopened, activated or deactivated. */
@@ -36,6 +39,7 @@ export function hasCompletionChanged(
   return (
     progress === undefined ||
     previousProgress === undefined ||
-    serializeCompletion(progress) !== serializeCompletion(previousProgress)
+    serializeCompletion(progress) !== serializeCompletion(previousProgress) ||
+    hasReversedCompletion(progress, previousProgress)
   );
 }
