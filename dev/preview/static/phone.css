@@ -96,8 +96,8 @@ input:focus {
 
 /* Draws a switch's track and thumb as on iOS. */
 div:has(> input[role='switch']) {
-  width: 51px;
-  height: 31px;
+  width: 51px !important;
+  height: 31px !important;
 }
 div:has(> input[role='switch']) > :first-child {
   height: 100%;
