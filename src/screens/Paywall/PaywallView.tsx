@@ -37,12 +37,7 @@ export function PaywallView({
   return (
     <GradientBackground style={{paddingTop: insets.top}}>
       <View style={[styles.closeButton, {top: insets.top + SPACING.sm}]}>
-        <IconButton
-          icon="close"
-          variant="translucent"
-          accessibilityLabel="Close"
-          onPress={onClose}
-        />
+        <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
       </View>
       <ScrollView
         alwaysBounceVertical={false}

@@ -52,7 +52,7 @@ export function PurchaseControls(): ReactElement {
         <Notice {...notice} />
       ) : (
         <AppText variant="caption" color="secondaryText" align="center">
-          One-time purchase. No subscription, no ads.
+          Circlet Pro is a one-time purchase.
         </AppText>
       )}
       <View>

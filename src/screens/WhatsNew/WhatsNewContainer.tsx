@@ -1,4 +1,4 @@
-import {useCallback, useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {
   selectSettings,
   settingsChanged,
@@ -8,28 +8,18 @@ import {useAppSelector} from '../../hooks/useAppSelector';
 import {useServices} from '../../hooks/useServices';
 import {WhatsNewSheet} from './WhatsNewSheet';
 
-/** Shows the release notes after an update, until the user dismisses them. */
+/** Shows the release notes after an update. Onboarding stores the first `lastSeenVersion`. */
 export function WhatsNewContainer(): ReactElement {
   const dispatch = useAppDispatch();
   const {appVersion} = useServices();
-  const {lastSeenVersion} = useAppSelector(selectSettings);
-  const isFirstLaunch = lastSeenVersion === null;
-
-  const storeVersion = useCallback(() => {
-    dispatch(settingsChanged({lastSeenVersion: appVersion}));
-  }, [dispatch, appVersion]);
-
-  useEffect(() => {
-    if (isFirstLaunch) {
-      storeVersion();
-    }
-  }, [isFirstLaunch, storeVersion]);
-
+  const lastSeenVersion = useAppSelector(
+    state => selectSettings(state).lastSeenVersion,
+  );
   return (
     <WhatsNewSheet
-      visible={!isFirstLaunch && lastSeenVersion !== appVersion}
+      visible={lastSeenVersion !== appVersion}
       version={appVersion}
-      onClose={storeVersion}
+      onClose={() => dispatch(settingsChanged({lastSeenVersion: appVersion}))}
     />
   );
 }

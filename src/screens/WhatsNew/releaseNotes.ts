@@ -7,7 +7,7 @@ export const RELEASE_NOTES: Feature[] = [
     icon: 'heart',
     iconColorHex: BRAND_COLORS.rose,
     title: 'Rings that fill themselves',
-    subtitle: 'Auto-track steps, sleep and seven more from Apple Health.',
+    subtitle: 'Steps, sleep and more from Apple Health.',
   },
   {
     icon: 'watch',
