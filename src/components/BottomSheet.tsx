@@ -10,7 +10,7 @@ import {
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../hooks/useTheme';
-import {CARD_PADDING, RADII, SPACING} from '../theme/metrics';
+import {CARD_PADDING, HEADER_HEIGHT, RADII, SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {
@@ -70,7 +70,10 @@ export function BottomSheet({
         aria-hidden
         tabIndex={-1}
         onPress={() => onClose()}
-        style={[styles.backdrop, {minHeight: insets.top + SPACING.md}]}
+        style={[
+          styles.backdrop,
+          {minHeight: insets.top + HEADER_HEIGHT + SPACING.sm},
+        ]}
       />
       <View
         onAccessibilityEscape={onClose}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../hooks/useTheme';
+import {GRAPHIC_CONTRAST_RATIO, ensureContrast} from '../theme/contrast';
 import {RADII} from '../theme/metrics';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
@@ -17,8 +18,14 @@ export function IconBadge({
   size = 36,
   colorHex,
 }: IconBadgeProps): ReactElement {
-  const {colors, getTintedColors} = useTheme();
-  const {backgroundColor, color} = getTintedColors(colorHex ?? colors.accent);
+  const {colors, getRingColor, getTintedColors} = useTheme();
+  const baseColor = colorHex ?? colors.accent;
+  const {backgroundColor} = getTintedColors(baseColor);
+  const color = ensureContrast(
+    getRingColor(baseColor),
+    backgroundColor,
+    GRAPHIC_CONTRAST_RATIO,
+  );
   return (
     <View style={[styles.circle, {width: size, height: size, backgroundColor}]}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={color} />
