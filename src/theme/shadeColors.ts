@@ -1,5 +1,11 @@
 import type {Shade} from '../domain/heatMap';
-import {getFilledColors, getReadableTextColor, mixColors} from './contrast';
+import {
+  ensureContrast,
+  getFilledColors,
+  getReadableTextColor,
+  mixColors,
+  TEXT_CONTRAST_RATIO,
+} from './contrast';
 import type {ColorPair} from './contrast';
 import type {Theme} from './theme';
 
@@ -17,7 +23,14 @@ export function getShadeColors(
     case 'locked':
       return {backgroundColor: colors.inset, color: colors.secondaryText};
     case 'inactive':
-      return {backgroundColor: colors.track, color: colors.text};
+      return {
+        backgroundColor: colors.track,
+        color: ensureContrast(
+          colors.secondaryText,
+          colors.track,
+          TEXT_CONTRAST_RATIO,
+        ),
+      };
     case 'complete':
       return getFilledColors(getRingColor(colorHex));
     default: {

@@ -5,6 +5,8 @@ import type {PeriodStatistics} from '../domain/periodStatistics';
 import {formatDay} from './formatDate';
 import {formatAmount, formatAmountWithUnit, formatCount} from './formatNumber';
 
+export const LOCKED_DESCRIPTION = 'Locked, needs Pro';
+
 const MIN_ABBREVIATED_AMOUNT = 10_000;
 
 /** Rounds to a whole number, or to three significant digits below 100. */
@@ -47,7 +49,7 @@ export function describeProgress(
 /** Returns the spoken value of a heat map cell or a bar. */
 export function describeDay(heatMapDay: HeatMapDay, unit: string): string {
   if (heatMapDay.shade === 'locked') {
-    return 'Locked, needs Pro';
+    return LOCKED_DESCRIPTION;
   }
   const {shade, value} = heatMapDay;
   const progress = describeProgress(heatMapDay, unit);

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {addDays, listDays} from '../../../common/day';
 import {renderApp, runInApp} from '../../../test/support/renderApp';
 import {seedDayValues} from '../../../test/support/seedRings';
@@ -19,6 +20,11 @@ function launchWithStreak(dayCount) {
 }
 
 describe('the badge announcement', () => {
+  afterEach(() => {
+    jest.useRealTimers();
+    AppState.currentState = 'active';
+  });
+
   it('appears beside the celebration when the seventh day is completed', async () => {
     await launchWithStreak(6);
 
@@ -64,7 +70,14 @@ describe('the badge announcement', () => {
     expect(screen.getByText(ANY_BANNER)).toBeOnTheScreen();
 
     await act(() => jest.advanceTimersByTimeAsync(5000));
-    jest.useRealTimers();
+
+    expect(screen.queryByText(ANY_BANNER)).not.toBeOnTheScreen();
+  });
+
+  it('is not shown while the app is in the background', async () => {
+    AppState.currentState = 'background';
+
+    await launchWithStreak(7);
 
     expect(screen.queryByText(ANY_BANNER)).not.toBeOnTheScreen();
   });

@@ -16,9 +16,9 @@ export const DOT_CELL_SIZE = 10;
 
 // The radius grows with the progress, so that color is not the only signal.
 const PROGRESS_DOTS = {
-  zero: {r: 1.2, opacity: 0.45},
-  belowHalf: {r: 2.4, opacity: 0.45},
-  belowGoal: {r: 3.4, opacity: 0.6},
+  zero: {r: 1.3, opacity: 0.7},
+  belowHalf: {r: 2.4, opacity: 0.7},
+  belowGoal: {r: 3.4, opacity: 0.7},
   complete: {r: 4.4, opacity: 1},
 };
 

@@ -10,7 +10,10 @@ import {computePeriodStatistics} from '../../domain/periodStatistics';
 import {useTheme} from '../../hooks/useTheme';
 import {MAX_FONT_SCALE} from '../../theme/typography';
 import {formatDay} from '../../utils/formatDate';
-import {formatCompletedDays} from '../../utils/formatHistory';
+import {
+  formatCompletedDays,
+  LOCKED_DESCRIPTION,
+} from '../../utils/formatHistory';
 import {DayDot, DOT_CELL_SIZE} from './DayDot';
 import {ShadeSymbol} from './ShadeSymbol';
 
@@ -28,7 +31,7 @@ const VIEW_BOX = `0 0 ${COLUMN_COUNT * DOT_CELL_SIZE} ${ROW_COUNT * DOT_CELL_SIZ
 
 function describeMonth(days: HeatMapDay[], today: Day): string {
   if (days.every(day => day.shade === 'locked')) {
-    return 'Locked, needs Pro';
+    return LOCKED_DESCRIPTION;
   }
   const statistics = computePeriodStatistics(days, today);
   return statistics.countedDayCount > 0
