@@ -1,6 +1,6 @@
 import type {FakeServices} from '../fakes/createFakeServices';
 
-export interface DevPush {
+interface DevPush {
   title: string;
   body: string;
   url: string;

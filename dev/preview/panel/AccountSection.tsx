@@ -22,7 +22,10 @@ const ACCOUNTS: PreviewAccount[] = [
 ];
 
 function describeAccount({fullName, inviteCode, pro}: PreviewAccount): string {
-  return `${fullName} (${inviteCode ?? 'new'}${pro ? ', Pro' : ''})`;
+  if (inviteCode === undefined) {
+    return `${fullName} (new)`;
+  }
+  return pro ? `${fullName} (Pro)` : fullName;
 }
 
 export function AccountSection({services, store}: SectionProps): ReactElement {

@@ -87,6 +87,17 @@ describe('signIn', () => {
   });
 });
 
+it('asks for sign-in when restored app data has no keychain token', async () => {
+  const maya = await startSharingStore();
+  await maya.stop();
+  maya.services.tokenStore.token = null;
+
+  const restoredApp = await startTestStore(maya.services);
+  await waitForState(restoredApp, state => selectToast(state) !== null);
+
+  expect(selectAccountStatus(restoredApp.getState())).toBe('expired');
+});
+
 describe('after a refused token', () => {
   let maya;
 

@@ -16,7 +16,7 @@ interface SentRequest {
   precedesFetch: boolean;
 }
 
-export interface CacheEntry {
+interface CacheEntry {
   response: CachedResponse | null;
   /** The writes that the server has accepted since `response` was fetched. */
   sentRequests: SentRequest[];

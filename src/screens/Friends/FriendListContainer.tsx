@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {CardList} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
+import {IconBadge} from '../../components/IconBadge';
+import {ListRow} from '../../components/ListRow';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {
   selectFriends,
@@ -39,10 +40,10 @@ export function FriendListContainer(): ReactElement {
       getKey={friend => friend.userId}
       renderRow={friend => <FriendRow friend={friend} />}
       emptyState={
-        <EmptyState
-          icon="people"
+        <ListRow
           title="No friends yet"
-          message="Send a friend your code, or enter theirs."
+          subtitle="Send a friend your code, or enter theirs. You’ll see their rings here."
+          leading={<IconBadge icon="people" size={56} />}
         />
       }
       header={
