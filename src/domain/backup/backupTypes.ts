@@ -35,7 +35,7 @@ export interface BackupHistory {
   restDays: Day[];
 }
 
-export interface ManifestRing extends Omit<Ring, 'shareWithFriends'> {
+interface ManifestRing extends Omit<Ring, 'shareWithFriends'> {
   revisions: RingRevision[];
   badges: Badge[];
   /** The day of a health ring's last successful read. */
@@ -46,7 +46,7 @@ export interface BackupCluster extends Cluster {
   celebratedDays: Day[];
 }
 
-export interface BackupSettings {
+interface BackupSettings {
   weeklySummary: boolean;
 }
 

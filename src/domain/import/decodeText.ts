@@ -6,6 +6,6 @@ export function decodeText(bytes: Uint8Array): string {
   try {
     return strFromU8(bytes);
   } catch (cause) {
-    throw new ImportError(DAMAGED_FILE_MESSAGE, {cause});
+    throw new ImportError(DAMAGED_FILE_MESSAGE, cause);
   }
 }

@@ -6,7 +6,7 @@ export function parseJson(text: string): unknown {
     // trim() also removes a byte order mark.
     return JSON.parse(text.trim());
   } catch (cause) {
-    throw new ImportError(DAMAGED_FILE_MESSAGE, {cause});
+    throw new ImportError(DAMAGED_FILE_MESSAGE, cause);
   }
 }
 
@@ -20,6 +20,6 @@ export function validateJson<Value>(
   } catch (cause) {
     const path = cause instanceof ValidationError ? cause.path : undefined;
     const detail = path ? ` (The problem is in “${path}”.)` : '';
-    throw new ImportError(DAMAGED_FILE_MESSAGE + detail, {cause});
+    throw new ImportError(DAMAGED_FILE_MESSAGE + detail, cause);
   }
 }

@@ -75,6 +75,11 @@ export function normalizeFile(parsedFile: ParsedFile, today: Day): ImportFile {
       ...ring.warnings,
       ...historyWarnings,
     ];
+    if (name !== baseName) {
+      messages.push(
+        'The file has another ring of this name, so this one is numbered.',
+      );
+    }
     file.warnings.push(...messages.map(message => ({ringName: name, message})));
   });
   return file;

@@ -11,7 +11,7 @@ export interface RingMatch {
   history: RingHistory;
 }
 
-export interface RingPreview {
+interface RingPreview {
   streak: Streak;
   changedDayCount: number;
 }

@@ -78,7 +78,7 @@ export function openZipArchive(bytes: Uint8Array): ZipArchive {
   try {
     archive = readCentralDirectory(bytes);
   } catch (cause) {
-    throw new ImportError(DAMAGED_FILE_MESSAGE, {cause});
+    throw new ImportError(DAMAGED_FILE_MESSAGE, cause);
   }
   assertUncompressedSize(
     [...archive.values()].reduce(
@@ -134,6 +134,6 @@ export function readZipText(archive: ZipArchive, path: string): string {
   try {
     return decodeText(extractEntry(archive, path));
   } catch (cause) {
-    throw new ImportError(DAMAGED_FILE_MESSAGE, {cause});
+    throw new ImportError(DAMAGED_FILE_MESSAGE, cause);
   }
 }

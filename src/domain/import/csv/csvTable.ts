@@ -30,14 +30,21 @@ function listMissingColumns({fields}: CsvRow, columns: string[]): string[] {
 
 /** Returns the rows that have at least one non-blank field. */
 export function parseCsvRows(text: string, delimiter: string): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
   // Papa Parse supports one line ending per file.
-  const {data} = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+  Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
     delimiter,
     newline: '\n',
+    // A spreadsheet can append a million blank rows, so none is retained.
+    step: ({data: fields}) => {
+      rowNumber += 1;
+      if (fields.some(field => field.trim() !== '')) {
+        rows.push({rowNumber, fields});
+      }
+    },
   });
-  return data
-    .map((fields, index) => ({rowNumber: index + 1, fields}))
-    .filter(({fields}) => fields.some(field => field.trim() !== ''));
+  return rows;
 }
 
 /**
