@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {NestedRings} from '../../components/NestedRings';
+import {Touchable} from '../../components/Touchable';
+import type {ImportedRing} from '../../domain/import/importTypes';
+import {useTheme} from '../../hooks/useTheme';
+import {SPACING} from '../../theme/metrics';
+import {formatDayRange} from './importItemText';
+
+interface RingCheckboxProps {
+  ring: ImportedRing;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function RingCheckbox({
+  ring,
+  checked,
+  onPress,
+}: RingCheckboxProps): ReactElement {
+  const {colors} = useTheme();
+  const {name, colorHex} = ring;
+  const dayRangeText = formatDayRange(ring);
+  return (
+    <Touchable
+      role="checkbox"
+      accessibilityLabel={name}
+      aria-checked={checked}
+      aria-valuetext={dayRangeText}
+      onPress={onPress}
+      style={styles.row}>
+      <NestedRings
+        size={36}
+        animated={false}
+        rings={[{id: name, colorHex, progress: checked ? 1 : 0}]}
+      />
+      <View style={styles.titles}>
+        <AppText variant="heading">{name}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {dayRangeText}
+        </AppText>
+      </View>
+      <Icon
+        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={28}
+        color={checked ? colors.accent : colors.secondaryText}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  titles: {flex: 1},
+});
