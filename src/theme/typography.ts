@@ -1,5 +1,5 @@
 /** PostScript names of the files in src/assets/fonts. */
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
   semiBold: 'Poppins-SemiBold',

@@ -1,14 +1,5 @@
-import {clickButton, fillField, openPhone} from './support/openPhone';
-
-async function createFirstRing(page) {
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Create my first cluster');
-  await fillField(page, 'Name', 'Pushups');
-  await fillField(page, 'Daily goal', '50');
-  await fillField(page, 'Step', '10');
-  await clickButton(page, 'Save');
-}
+import {createFirstRing} from './support/createFirstRing';
+import {clickButton, openPhone} from './support/openPhone';
 
 it('keeps a new user’s logged value across a reload', async () => {
   const page = await openPhone();
