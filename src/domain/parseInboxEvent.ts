@@ -19,7 +19,9 @@ const amountSchema = number()
   .max(MAX_MAGNITUDE);
 
 const eventSchema = object({
-  type: string().required().oneOf(['log', 'reset']),
+  type: string()
+    .required()
+    .oneOf(['log', 'reset'] as const),
   id: string().required(),
   ringId: string().required(),
   day: string()
