@@ -10,8 +10,12 @@ export interface DayRange {
 /** The start of a range that has no lower bound. */
 export const MIN_DAY: Day = '0001-01-01';
 
+/** The end of a range that has no upper bound. */
+export const MAX_DAY: Day = '9999-12-31';
+
 /** Weekday indexes; 0 is Sunday. */
 export const ALL_WEEKDAYS: number[] = [0, 1, 2, 3, 4, 5, 6];
+export const WEEKDAYS_FROM_MONDAY: number[] = [1, 2, 3, 4, 5, 6, 0];
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;

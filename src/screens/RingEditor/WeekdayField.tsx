@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {WEEKDAYS_FROM_MONDAY} from '../../../common/day';
 import {AppText} from '../../components/AppText';
 import {FormField} from '../../components/FormField';
 import {Touchable} from '../../components/Touchable';
@@ -13,8 +14,6 @@ interface WeekdayFieldProps {
   error?: string;
   onChange: (activeDays: number[]) => void;
 }
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function WeekdayField({
   activeDays,

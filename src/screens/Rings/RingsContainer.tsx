@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
@@ -9,7 +9,7 @@ import {
   settingsChanged,
 } from '../../core/settings/settingsSlice';
 import {getGreeting} from '../../domain/greeting';
-import {useAppNavigation} from '../../hooks/routes';
+import {useAppNavigation, type RouteProps} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useNativeViews} from '../../hooks/useNativeViews';
@@ -20,7 +20,7 @@ import {DailyPageContainer} from './DailyPageContainer';
 import {EmptyCluster} from './EmptyCluster';
 import {SessionPageContainer} from './SessionPageContainer';
 
-export function RingsContainer(): ReactElement {
+export function RingsContainer({route}: RouteProps<'Rings'>): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {Pager} = useNativeViews();
@@ -32,6 +32,14 @@ export function RingsContainer(): ReactElement {
     state => selectSettings(state).selectedClusterId,
   );
   const [isClusterSheetVisible, setIsClusterSheetVisible] = useState(false);
+
+  const linkedClusterId = route.params?.clusterId;
+  useEffect(() => {
+    if (linkedClusterId !== undefined) {
+      dispatch(settingsChanged({selectedClusterId: linkedClusterId}));
+      navigation.setParams({clusterId: undefined});
+    }
+  }, [linkedClusterId, dispatch, navigation]);
 
   const pageIndex = Math.max(
     clusters.findIndex(({id}) => id === selectedClusterId),
