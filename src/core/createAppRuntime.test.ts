@@ -83,3 +83,14 @@ it('refuses a database from a newer version of the app', async () => {
     'Schema version 99 is newer',
   );
 });
+
+it('retries a failed load when the app enters the foreground', async () => {
+  interruptMigration();
+  await launchApp();
+  services.database.onStatement = undefined;
+
+  services.lifecycle.emitForeground();
+  await waitForListeners();
+
+  expect(runtime.getState().status).toBe('ready');
+});

@@ -45,12 +45,16 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     return loadAttempt;
   }
 
+  // A background launch can fail while the database is locked, with no one there to retry.
+  const unsubscribe = services.lifecycle.onForeground(retryLoad);
+
   return {
     services,
     getState: () => state,
     subscribe: stateChanges.subscribe,
     load: retryLoad,
     stop: async () => {
+      unsubscribe();
       await loadAttempt;
       if (state.status === 'ready') {
         await state.stop();

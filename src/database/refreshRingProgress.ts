@@ -1,52 +1,13 @@
-import {
-  addDays,
-  getLaterDay,
-  listDays,
-  MIN_DAY,
-  type Day,
-} from '../../common/day';
+import {addDays, getLaterDay, listDays, type Day} from '../../common/day';
 import {summarizeDay} from '../domain/daySummary';
 import type {Badge, RingProgress} from '../domain/ringProgress';
-import {
-  BADGE_MILESTONES,
-  computeStreak,
-  extendStreak,
-  type Streak,
-} from '../domain/streak';
+import {BADGE_MILESTONES, type Streak} from '../domain/streak';
 import {insertBadges, listBadges} from './badgeRepository';
 import type {Transaction} from './Database';
 import {getHistoryStartDay} from './dayValueRepository';
 import {listEffectiveEntries} from './eventRepository';
-import {listDaySummaries, loadRingHistory} from './historyRepository';
-import {findCachedStreak, saveCachedStreak} from './streakRepository';
-
-/** Returns the streak through yesterday, reading only the days that the cache does not cover. */
-async function refreshCachedStreak(
-  transaction: Transaction,
-  ringId: string,
-  today: Day,
-): Promise<Streak> {
-  const yesterday = addDays(today, -1);
-  const cachedStreak = await findCachedStreak(transaction, ringId);
-  if (cachedStreak?.throughDay === yesterday) {
-    return cachedStreak;
-  }
-  // After the date moves back, the cache covers days that have not ended.
-  const canExtend =
-    cachedStreak !== undefined && cachedStreak.throughDay < yesterday;
-  const daySummaries = await listDaySummaries(transaction, ringId, {
-    startDay: canExtend ? addDays(cachedStreak.throughDay, 1) : MIN_DAY,
-    endDay: yesterday,
-  });
-  const streak = canExtend
-    ? extendStreak(cachedStreak, daySummaries, today)
-    : computeStreak(daySummaries, today);
-  await saveCachedStreak(transaction, ringId, {
-    ...streak,
-    throughDay: yesterday,
-  });
-  return streak;
-}
+import {loadRingHistory} from './historyRepository';
+import {refreshStreak} from './refreshStreak';
 
 /** Stores the badges that `streak` has newly earned, and returns all of the ring's badges. */
 async function awardBadges(
@@ -77,11 +38,7 @@ export async function refreshRingProgress(
     getLaterDay(range.startDay, historyStartDay),
     range.endDay,
   ).map(day => summarizeDay(history, day));
-  const streak = extendStreak(
-    await refreshCachedStreak(transaction, ringId, today),
-    recentDays.filter(({day}) => day >= today),
-    today,
-  );
+  const streak = await refreshStreak(transaction, ringId, recentDays, today);
   return {
     historyStartDay,
     today: summarizeDay(history, today),

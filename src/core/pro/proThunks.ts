@@ -31,16 +31,13 @@ export function requirePro(reason: PaywallReason): AppThunk<Promise<boolean>> {
 
 /** Resolves to true when one more ring or counter fits in `clusterId`, opening the Paywall if none does. */
 export function requireRingCapacity(
-  clusterId?: string,
+  clusterId: string,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     if (selectRingCapacity(getState()) === 0) {
       return dispatch(requirePro('rings'));
     }
-    if (
-      clusterId !== undefined &&
-      !isClusterWithinFreeLimit(selectAllRings(getState()), clusterId)
-    ) {
+    if (!isClusterWithinFreeLimit(selectAllRings(getState()), clusterId)) {
       return dispatch(requirePro('clusters'));
     }
     return true;

@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import {requireRingCapacity} from '../../core/pro/proThunks';
 import {selectAllRings} from '../../core/rings/ringSelectors';
 import {restoreRing} from '../../core/rings/ringThunks';
+import type {Ring} from '../../domain/ring';
 import {useAppNavigation} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -21,9 +22,9 @@ export function ArchivedRingsContainer(): ReactElement | null {
     return null;
   }
 
-  async function restoreWithinLimit(ringId: string): Promise<void> {
-    if (await dispatch(requireRingCapacity())) {
-      await dispatch(restoreRing(ringId));
+  async function restoreWithinLimit(ring: Ring): Promise<void> {
+    if (await dispatch(requireRingCapacity(ring.clusterId))) {
+      await dispatch(restoreRing(ring.id));
     }
   }
 
@@ -40,7 +41,7 @@ export function ArchivedRingsContainer(): ReactElement | null {
             size="small"
             variant="secondary"
             accessibilityLabel={`Restore ${ring.name}`}
-            onPress={() => restoreWithinLimit(ring.id)}
+            onPress={() => restoreWithinLimit(ring)}
           />
         </View>
       ))}

@@ -40,7 +40,7 @@ export function RingEditorContainer({
 
   async function saveNewRing(fields: RingFields): Promise<boolean> {
     const isCreated =
-      (await dispatch(requireRingCapacity())) &&
+      (await dispatch(requireRingCapacity(fields.clusterId))) &&
       (await dispatch(createRing(ringId, fields)));
     if (isCreated && fields.source !== 'manual') {
       dispatch(requestHealthAccess([fields.source]));

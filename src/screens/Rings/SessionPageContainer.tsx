@@ -48,7 +48,7 @@ export function SessionPageContainer({
         visible={isConfirmingReset}
         title="Reset all counters?"
         message={`Every counter in ${cluster.name} goes back to its starting value.`}
-        confirmLabel="Reset"
+        confirmLabel="Yes, reset"
         onConfirm={resetAllCounters}
         onCancel={() => setIsConfirmingReset(false)}
       />
