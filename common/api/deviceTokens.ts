@@ -8,7 +8,9 @@ export const deviceTokenSchema = buildObjectSchema({
       /^[0-9a-f]{2,400}$/,
       '${path} must be 2 to 400 lowercase hexadecimal digits',
     ),
-  environment: stringSchema.required().oneOf(['sandbox', 'production']),
+  environment: stringSchema
+    .required()
+    .oneOf(['sandbox', 'production'] as const),
 });
 
 export type DeviceTokenRequest = InferType<typeof deviceTokenSchema>;

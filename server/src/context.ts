@@ -2,7 +2,7 @@ import type {Knex} from 'knex';
 import type PgBoss from 'pg-boss';
 import type {Logger} from 'pino';
 import type {AppleIdentityClient} from './auth/AppleIdentityClient';
-import {connectDatabase, migrateDatabase} from './database';
+import {connectDatabase, migrateDatabase, runWithSchemaLock} from './database';
 import {openJobQueue} from './jobs/jobQueue';
 import type {PurchaseVerifier} from './purchases/PurchaseVerifier';
 import type {PushSender} from './pushes/PushSender';
@@ -33,9 +33,11 @@ export async function openServerContext(
   databaseUrl: string,
   services: ServerServices,
 ): Promise<ServerContext> {
-  const database = connectDatabase(databaseUrl);
-  await migrateDatabase(database);
-  const jobQueue = await openJobQueue(databaseUrl, services.logger);
+  const database = connectDatabase(databaseUrl, services.logger);
+  const jobQueue = await runWithSchemaLock(database, async () => {
+    await migrateDatabase(database);
+    return openJobQueue(databaseUrl, services.logger);
+  });
   return {...services, database, jobQueue};
 }
 

@@ -1,15 +1,16 @@
 import {knex} from 'knex';
 import type {Knex} from 'knex';
 import {types} from 'pg';
+import type {Logger} from 'pino';
 import {migrationSource} from '../migrations/migrationSource';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const MIGRATION_LOCK_ID = 1;
+const SCHEMA_LOCK_ID = 1;
 
 // A `date` column is a Day. By default, pg converts it to a Date at local midnight.
 types.setTypeParser(types.builtins.DATE, day => day);
 
-export function connectDatabase(databaseUrl: string): Knex {
+export function connectDatabase(databaseUrl: string, logger: Logger): Knex {
   return knex({
     client: 'pg',
     connection: {
@@ -22,14 +23,26 @@ export function connectDatabase(databaseUrl: string): Knex {
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values out of error messages, and so out of the logs.
     compileSqlOnError: false,
+    log: {
+      warn: message => logger.warn(message),
+      error: message => logger.error(message),
+    },
   });
 }
 
 export async function migrateDatabase(database: Knex): Promise<void> {
-  await database.transaction(async transaction => {
-    // Knex's own lock is a table, which instances that start together race to create.
-    await transaction.raw('select pg_advisory_xact_lock(?)', MIGRATION_LOCK_ID);
-    await transaction.migrate.latest({migrationSource});
+  await database.migrate.latest({migrationSource});
+}
+
+/** Runs `callback` on one instance at a time. Concurrent table creation fails in Knex and deadlocks in pg-boss. */
+export function runWithSchemaLock<Result>(
+  database: Knex,
+  callback: () => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async transaction => {
+    await transaction.raw('set local idle_in_transaction_session_timeout = 0');
+    await transaction.raw('select pg_advisory_xact_lock(?)', SCHEMA_LOCK_ID);
+    return callback();
   });
 }
 

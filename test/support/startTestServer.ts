@@ -64,6 +64,10 @@ export async function startServerInstance(
       fixedNow = new Date(instant);
     },
     runJobs: () => runAllJobs(context),
+    /** Makes each failed job due for its retry. */
+    async skipRetryDelays() {
+      await context.database('pgboss.job').update({start_after: new Date(0)});
+    },
     /** Deletes all rows, jobs and recorded pushes. */
     async reset() {
       fixedNow = null;

@@ -1,4 +1,4 @@
-import type {NextFunction, Request, RequestHandler, Response} from 'express';
+import type {RequestHandler} from 'express';
 import type {Profile} from '../../../common/api/profile';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
@@ -28,15 +28,4 @@ export function authenticate(server: ServerContext): RequestHandler {
     request.user = user;
     next();
   };
-}
-
-export function requirePro(
-  request: Request,
-  _response: Response,
-  next: NextFunction,
-): void {
-  if (!request.user.pro) {
-    throw new ApiError('proRequired');
-  }
-  next();
 }

@@ -4,7 +4,7 @@ import {
   createChallengeSchema,
 } from '../../../common/api/challenges';
 import {uploadScoresSchema} from '../../../common/api/scores';
-import {requirePro} from '../auth/authenticate';
+import {requirePro} from '../auth/requirePro';
 import {runInTransaction} from '../context';
 import type {ServerContext} from '../context';
 import {validateInput, validatePathId} from '../http/validation';

@@ -1,6 +1,6 @@
 import {Router} from 'express';
 import {sendNudgeSchema} from '../../../common/api/nudges';
-import {requirePro} from '../auth/authenticate';
+import {requirePro} from '../auth/requirePro';
 import type {ServerContext} from '../context';
 import {validateInput} from '../http/validation';
 import {sendNudge} from './sendNudge';
