@@ -4,8 +4,8 @@ export interface RequestOptions {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   body?: unknown;
-  /** Shown to the user before the server's reason for a refusal. */
-  failureMessage: string;
+  /** Shown to the user before the server's reason for a refusal. `null` shows nothing. */
+  failureMessage: string | null;
   /** Replaces the queued request that has the same `kind` and key, at its index. */
   coalescingKey?: string;
   /** The cached queries whose responses this request changes. */

@@ -31,7 +31,8 @@ function discardExpiredRequests(): AppThunk {
 
 function dropRefusedRequest(request: QueuedRequest, error: ApiError): AppThunk {
   return (dispatch, getState) => {
-    if (!selectQueue(getState()).awaitedRequestIds.includes(request.id)) {
+    const {awaitedRequestIds} = selectQueue(getState());
+    if (request.failureMessage && !awaitedRequestIds.includes(request.id)) {
       const message = `${request.failureMessage} ${error.message}`;
       dispatch(toastShown({kind: 'error', message}));
     }

@@ -6,6 +6,7 @@ import {
 import type {ApiError} from '../../services/apiError';
 import type {QueuedRequest} from '../../services/queuedRequest';
 import {accountDataCleared} from '../account/accountSlice';
+import {endDayTimeZonesReducer} from '../challenges/endDayTimeZonesSlice';
 import {sharingReducer} from '../sharing/sharingSlice';
 import {isReplacedBy} from './isReplacedBy';
 
@@ -86,4 +87,5 @@ export const {
 export const syncQueueReducer = combineReducers({
   queue: queueSlice.reducer,
   sharing: sharingReducer,
+  endDayTimeZones: endDayTimeZonesReducer,
 });
