@@ -2,12 +2,14 @@ import type {Action} from '@reduxjs/toolkit';
 import type {Challenge, Season} from '../../../common/api/challenges';
 import {listOpenSeasons} from '../../domain/challenges/schedule';
 import type {Ring} from '../../domain/ring';
+import {api} from '../../services/api';
 import {responseReceived} from '../../services/cacheResponse';
 import {acceptChallengeRequest} from '../../services/challenges.api';
 import {matchesDefinition} from '../../services/queuedRequest';
 import {buildSeasonKey, uploadScoresRequest} from '../../services/scores.api';
 import type {Unsubscribe} from '../../services/Unsubscribe';
 import {accountDataCleared} from '../account/accountSlice';
+import {hasLocalDayChanged} from '../clock/hasLocalDayChanged';
 import {selectRing} from '../rings/ringSelectors';
 import {ringDataLoaded, ringValuesLoaded} from '../rings/ringsSlice';
 import type {ListenerContext, RootState} from '../storeTypes';
@@ -106,6 +108,14 @@ export function startChallengeListeners({
       selectChallenges(getState())
         ?.filter(({ringId}) => ringId !== null && ringId in progressByRingId)
         .forEach(synchronizeChallenge),
+  });
+  startListening({
+    // A challenge starts, ends or enters its next season with the day.
+    predicate: (_action, state, previousState) =>
+      hasLocalDayChanged(state, previousState),
+    effect: () => {
+      dispatch(api.util.invalidateTags(['Challenges']));
+    },
   });
   startListening({
     actionCreator: accountDataCleared,

@@ -57,19 +57,27 @@ export const selectInvitationCount = createSelector(
   challenges => challenges?.filter(isInvitation).length ?? 0,
 );
 
-/** The challenges that today or a later day counts toward. */
-export const selectOngoingChallenges = createSelector(
-  [selectChallenges, selectToday],
-  (challenges, today) =>
-    (challenges ?? []).filter(challenge => hasRemainingDays(challenge, today)),
-);
-
 /** The rings whose deletion or archiving leaves a challenge. */
 export const selectEnteredRingIds = createSelector(
-  [selectOngoingChallenges],
-  challenges => challenges.flatMap(({ringId}) => ringId ?? []),
+  [selectChallenges, selectToday],
+  (challenges = [], today) =>
+    challenges
+      .filter(challenge => hasRemainingDays(challenge, today))
+      .flatMap(({ringId}) => ringId ?? []),
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
+
+/** True after signing in on another phone, or restoring a backup that lacks the ring. */
+export function selectIsEnteredRingMissing(
+  state: RootState,
+  challenge: Challenge,
+): boolean {
+  return (
+    !isInvitation(challenge) &&
+    hasRemainingDays(challenge, selectToday(state)) &&
+    !selectDailyRings(state).some(ring => ring.id === challenge.ringId)
+  );
+}
 
 /** The cluster for a ring created on accepting. The free plan allows only the one in use. */
 export function selectEntryClusterId(state: RootState): string | undefined {

@@ -54,7 +54,7 @@ function ensureDailyCluster(id: string): WriteThunk {
     }
     return (
       (await dispatch(requireClusterCapacity())) &&
-      dispatch(createCluster({id, name: 'Daily', kind: 'daily'}))
+      dispatch(createCluster({id, name: 'My day', kind: 'daily'}))
     );
   };
 }

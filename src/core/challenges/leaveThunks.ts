@@ -1,14 +1,12 @@
 import {leaveChallengeRequest} from '../../services/challenges.api';
 import {uploadScoresRequest} from '../../services/scores.api';
 import {commitWrite, type Write, type WriteThunk} from '../rings/commitWrite';
-import {selectDailyRings} from '../rings/ringSelectors';
-import type {AppThunk, RootState} from '../storeTypes';
+import type {AppThunk} from '../storeTypes';
 import {discardRequests, enqueueRequest} from '../syncQueue/syncQueueThunks';
-import {selectOngoingChallenges} from './challengeSelectors';
-
-function hasDailyRing(state: RootState, ringId: string | null): boolean {
-  return selectDailyRings(state).some(ring => ring.id === ringId);
-}
+import {
+  selectChallenges,
+  selectIsEnteredRingMissing,
+} from './challengeSelectors';
 
 /** Also declines an invitation. */
 export function leaveChallenge(challengeId: string): AppThunk {
@@ -31,12 +29,12 @@ export function commitRingRemoval(write: Write): WriteThunk {
   return async (dispatch, getState) => {
     const previousState = getState();
     const isCommitted = await dispatch(commitWrite(write));
-    for (const {id, ringId} of selectOngoingChallenges(getState())) {
+    for (const challenge of selectChallenges(getState()) ?? []) {
       if (
-        hasDailyRing(previousState, ringId) &&
-        !hasDailyRing(getState(), ringId)
+        !selectIsEnteredRingMissing(previousState, challenge) &&
+        selectIsEnteredRingMissing(getState(), challenge)
       ) {
-        dispatch(leaveChallenge(id));
+        dispatch(leaveChallenge(challenge.id));
       }
     }
     return isCommitted;
