@@ -37,7 +37,7 @@ it('submits 0 with allowZero', async () => {
 it.each([
   ['', 'Enter a number with up to three decimals.'],
   ['1.2.3', 'Enter a number with up to three decimals.'],
-  ['0', 'Enter an amount greater than 0.'],
+  ['0', 'Enter a number greater than 0.'],
   ['100001', 'Enter 100,000 or less.'],
 ])('refuses %j with a message', async (text, expected) => {
   const onSubmit = await submitText(text);

@@ -1,9 +1,8 @@
 import {useFormik} from 'formik';
 import {useEffect} from 'react';
 import type {ReactElement, ReactNode} from 'react';
-import {MAX_AMOUNT} from '../../common/limits';
 import {formatAmountInput, parseAmount} from '../domain/amount';
-import {formatAmount} from '../utils/formatNumber';
+import {findAmountError} from '../domain/findAmountError';
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
 import {TextField} from './TextField';
@@ -24,25 +23,6 @@ interface AmountSheetProps {
   onClose: () => void;
   /** Shown between the input and the submit button. */
   children?: ReactNode;
-}
-
-function getAmountError(
-  amount: number | null,
-  allowZero: boolean,
-): string | undefined {
-  if (amount === null) {
-    return 'Enter a number with up to three decimals.';
-  }
-  if (amount <= 0 && !allowZero) {
-    return 'Enter an amount greater than 0.';
-  }
-  if (amount < 0) {
-    return 'Enter 0 or more.';
-  }
-  if (amount > MAX_AMOUNT) {
-    return `Enter ${formatAmount(MAX_AMOUNT)} or less.`;
-  }
-  return undefined;
 }
 
 export function AmountSheet({
@@ -69,7 +49,10 @@ export function AmountSheet({
     initialValues: {text: initialText},
     onSubmit: async ({text}, {setErrors}) => {
       const amount = parseAmount(text, decimalSeparator);
-      const error = getAmountError(amount, allowZero);
+      const error = findAmountError(
+        amount,
+        allowZero ? 'nonNegative' : 'positive',
+      );
       if (amount === null || error) {
         setErrors({text: error});
         return;

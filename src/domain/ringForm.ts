@@ -1,12 +1,9 @@
 import {array, object, string, type Schema} from 'yup';
 import {countCharacters} from '../../common/characters';
 import {ALL_WEEKDAYS} from '../../common/day';
-import {
-  MAX_AMOUNT,
-  MAX_NAME_LENGTH,
-  MAX_UNIT_LENGTH,
-} from '../../common/limits';
+import {MAX_NAME_LENGTH, MAX_UNIT_LENGTH} from '../../common/limits';
 import {formatAmountInput, parseAmount} from './amount';
+import {findAmountError, type AmountRange} from './findAmountError';
 import type {ClusterKind, RingFields} from './ring';
 
 /** The Ring Editor's draft. Amounts stay text until they are saved. */
@@ -38,32 +35,12 @@ const unitSchema = string()
     (unit = '') => countCharacters(unit) <= MAX_UNIT_LENGTH,
   );
 
-function findAmountError(
-  amount: number | null,
-  isSigned: boolean,
-): string | undefined {
-  const limitText = MAX_AMOUNT.toLocaleString();
-  if (amount === null) {
-    return 'Enter a number with up to three decimals.';
-  }
-  if (amount <= 0 && !isSigned) {
-    return 'Enter a number greater than 0.';
-  }
-  if (amount > MAX_AMOUNT) {
-    return `Enter ${limitText} or less.`;
-  }
-  return amount < -MAX_AMOUNT ? `Enter −${limitText} or more.` : undefined;
-}
-
 function createAmountSchema(
   decimalSeparator: string,
-  {isSigned}: {isSigned: boolean},
+  range: AmountRange,
 ): Schema {
   return string().test('amount', (text = '', context) => {
-    const message = findAmountError(
-      parseAmount(text, decimalSeparator),
-      isSigned,
-    );
+    const message = findAmountError(parseAmount(text, decimalSeparator), range);
     return message === undefined || context.createError({message});
   });
 }
@@ -73,9 +50,7 @@ export function createRingFormSchema(
   {kind, source}: Pick<RingFormValues, 'kind' | 'source'>,
   decimalSeparator: string,
 ): Schema {
-  const positiveAmountSchema = createAmountSchema(decimalSeparator, {
-    isSigned: false,
-  });
+  const positiveAmountSchema = createAmountSchema(decimalSeparator, 'positive');
   const baseSchema = object({
     clusterId: string().required('Create a cluster for this ring.'),
     name: nameSchema,
@@ -84,7 +59,7 @@ export function createRingFormSchema(
   });
   return kind === 'session'
     ? baseSchema.shape({
-        startValue: createAmountSchema(decimalSeparator, {isSigned: true}),
+        startValue: createAmountSchema(decimalSeparator, 'signed'),
       })
     : baseSchema.shape({
         goal: positiveAmountSchema,
