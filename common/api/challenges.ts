@@ -87,8 +87,6 @@ export interface Challenge extends Season {
 export interface ChallengesResponse {
   /** All pending and active challenges and the 50 latest others, newest first. */
   challenges: Challenge[];
-  /** Invitations that await the viewer's answer. */
-  invitationCount: number;
 }
 
 export const createChallengeSchema = buildObjectSchema({

@@ -1,4 +1,3 @@
-import type {InferType} from 'yup';
 import type {Day} from '../day';
 import {buildObjectSchema, stringSchema} from './fields';
 import type {UserSummary} from './profile';
@@ -45,8 +44,6 @@ export const feedQuerySchema = buildObjectSchema({
     '${path} must be the nextCursor of a feed page',
   ),
 });
-
-export type FeedQuery = InferType<typeof feedQuerySchema>;
 
 export interface FeedResponse {
   /** Newest first. */

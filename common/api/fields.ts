@@ -39,7 +39,7 @@ export function buildArraySchema<Item>(
 }
 
 /** Also bounds the size: one grapheme cluster can hold any number of combining marks. */
-export function isWithinLength(text: string, maxLength: number): boolean {
+function isWithinLength(text: string, maxLength: number): boolean {
   return (
     text.length <= maxLength * MAX_CODE_UNITS_PER_CHARACTER &&
     countCharacters(text) <= maxLength

@@ -17,11 +17,11 @@ import {
   shareRing,
   signInAliceAndBob,
 } from './support/requests';
-import {NOW, setUpTestServer} from './support/setUpTestServer';
+import {NOW, setUpRouteTests} from './support/setUpRouteTests';
 
 const revokeAuthorization = jest.fn();
 const verifyNotification = jest.fn();
-const server = setUpTestServer({
+const server = setUpRouteTests({
   appleIdentity: {
     ...fakeAppleIdentity,
     revokeAuthorization,

@@ -8,9 +8,9 @@ import {
   shareRing,
   signInAliceAndBob,
 } from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 const client = createApiClient(server);
 
 async function buildSignIn(overrides = {}) {

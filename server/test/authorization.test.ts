@@ -24,11 +24,11 @@ import {
   shareRing,
   signInAliceAndBob,
 } from './support/requests';
-import {NOW, setUpTestServer} from './support/setUpTestServer';
+import {NOW, setUpRouteTests} from './support/setUpRouteTests';
 
 const PRIVATE_NAME = 'Private ring';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let alice;
 let outsider;

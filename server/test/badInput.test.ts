@@ -12,9 +12,9 @@ import {
   buildSnapshot,
   signInAliceAndBob,
 } from './support/requests';
-import {NOW, setUpTestServer} from './support/setUpTestServer';
+import {NOW, setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let alice;
 let bob;

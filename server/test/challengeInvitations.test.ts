@@ -9,9 +9,9 @@ import {
 } from './support/challengeRequests';
 import {dumpDatabase} from './support/dumpDatabase';
 import {addFriends, buildRefusal, signInAliceAndBob} from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let alice;
 let bob;
@@ -109,16 +109,16 @@ describe('an invitation', () => {
     return bob.post(`${CHALLENGE_PATH}/accept`, buildAcceptance(overrides));
   }
 
-  it('counts toward the invitee’s badge only', async () => {
-    expect((await bob.get('/challenges')).body.invitationCount).toBe(1);
-    expect((await alice.get('/challenges')).body.invitationCount).toBe(0);
+  it('is listed for the invitee without an entered ring', async () => {
+    expect((await bob.get('/challenges')).body.challenges).toMatchObject([
+      {status: 'pending', ringId: null},
+    ]);
   });
 
   it('can be accepted without Pro', async () => {
     await sendAcceptance();
 
     expect((await bob.get('/challenges')).body).toMatchObject({
-      invitationCount: 0,
       challenges: [{ringId: 'invitee-ring'}],
     });
   });
@@ -146,7 +146,6 @@ describe('an invitation', () => {
     );
     expect((await bob.get('/challenges')).body).toEqual({
       challenges: [],
-      invitationCount: 0,
     });
   });
 

@@ -3,9 +3,9 @@ import {
   shareRing,
   signInAliceAndBob,
 } from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let alice;
 let bob;

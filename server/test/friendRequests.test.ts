@@ -9,9 +9,9 @@ import {
   getFriends,
   listFeedItems,
 } from './support/requests';
-import {NOW, setUpTestServer} from './support/setUpTestServer';
+import {NOW, setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let alice;
 let bob;

@@ -6,10 +6,10 @@ import {migrationSource} from '../migrations/migrationSource';
 import {createLogger} from '../src/createLogger';
 import {migrateDatabase} from '../src/database';
 import {buildRefusal, buildSnapshot} from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
 const logLines = [];
-const server = setUpTestServer({
+const server = setUpRouteTests({
   logger: createLogger('info', {write: line => logLines.push(line)}),
 });
 

@@ -2,7 +2,7 @@ import {fakePurchaseVerifier} from '../../dev/server/fakeServices';
 import {buildFakeSignedTransaction} from '../../dev/testAccounts';
 import {signInTestUser} from '../../test/support/signInTestUser';
 import {buildRefusal, refundPurchase} from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
 const PURCHASE = {
   originalTransactionId: '1000',
@@ -12,7 +12,7 @@ const PURCHASE = {
 
 const verifyTransaction = jest.fn(fakePurchaseVerifier.verifyTransaction);
 const verifyNotification = jest.fn(fakePurchaseVerifier.verifyNotification);
-const server = setUpTestServer({
+const server = setUpRouteTests({
   purchaseVerifier: {verifyTransaction, verifyNotification},
 });
 

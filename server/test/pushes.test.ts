@@ -14,10 +14,10 @@ import {
   shareRing,
   signInAliceAndBob,
 } from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
 const sendPush = jest.fn();
-const server = setUpTestServer({pushSender: {sendPush}});
+const server = setUpRouteTests({pushSender: {sendPush}});
 
 let alice;
 let bob;

@@ -17,14 +17,13 @@ import {
   registerDevice,
   shareRing,
 } from './support/requests';
-import {NOW, setUpTestServer} from './support/setUpTestServer';
+import {NOW, setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 /** Gives Alice friends who each have a device, a closed ring and an entry in her challenge. */
 async function signInAliceWithFriends(friendCount) {
   await server.reset();
-  server.setNow(NOW);
   const alice = await signInTestUser(server, 'Alice', {pro: true});
   const friends = await addFriends(server, alice, friendCount);
   for (const [index, friend] of friends.entries()) {

@@ -2,11 +2,11 @@ import {createApiClient} from '../../test/support/createApiClient';
 import {signInTestUser} from '../../test/support/signInTestUser';
 import {startServerInstance} from '../../test/support/startTestServer';
 import {buildRefusal} from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
 const RATE_LIMITED = buildRefusal(429, 'rateLimited');
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 const limitedInstances = [];
 
 let alice;

@@ -7,11 +7,11 @@ import {
   shareRing,
   signInAliceAndBob,
 } from './support/requests';
-import {NOW, setUpTestServer} from './support/setUpTestServer';
+import {NOW, setUpRouteTests} from './support/setUpRouteTests';
 
 const EARLIER = '2027-03-01T11:00:00.000Z';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let alice;
 let bob;

@@ -19,9 +19,9 @@ import {
   registerDevice,
   signInAliceAndBob,
 } from './support/requests';
-import {setUpTestServer} from './support/setUpTestServer';
+import {setUpRouteTests} from './support/setUpRouteTests';
 
-const server = setUpTestServer();
+const server = setUpRouteTests();
 
 let secondServer;
 let alice;

@@ -2,6 +2,7 @@ import {MAX_START_DAY_OFFSET} from '../../../common/api/challenges';
 import type {CreateChallengeRequest} from '../../../common/api/challenges';
 import type {Profile} from '../../../common/api/profile';
 import {countDaysBetween, getDayInTimeZone} from '../../../common/day';
+import {getDayStart} from '../../../common/dayBoundaries';
 import {buildChallengeUrl} from '../../../common/deepLinks';
 import {updateTimeZone} from '../accounts/updateTimeZone';
 import {lockUsers} from '../accounts/users';
@@ -10,7 +11,6 @@ import type {ServerContext, TransactionContext} from '../context';
 import {listFriendIds} from '../friends/friendships';
 import {ApiError} from '../http/ApiError';
 import {enqueuePush} from '../pushes/pushService';
-import {getDayStart} from '../time';
 
 async function validateNewChallenge(
   {transaction, now}: TransactionContext,

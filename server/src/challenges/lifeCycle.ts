@@ -1,7 +1,8 @@
 import type {ChallengeStatus} from '../../../common/api/challenges';
 import {getSeason, getSeasonNumber} from '../../../common/api/seasons';
 import {getDayInTimeZone} from '../../../common/day';
-import {addMilliseconds, getDayEnd, getDayStart, HOUR_MS} from '../time';
+import {getDayEnd, getDayStart} from '../../../common/dayBoundaries';
+import {addMilliseconds, HOUR_MS} from '../time';
 import {
   countPublishedSeasons,
   findParticipant,

@@ -59,9 +59,7 @@ export async function listChallenges(
     .limit(ENDED_CHALLENGE_LIMIT);
 
   const ids = [...openRows, ...endedRows].map(({id}) => id);
-  const challenges = await loadChallengeViews(server, viewerId, ids, now);
-  const invitations = challenges.filter(({ringId}) => ringId === null);
-  return {challenges, invitationCount: invitations.length};
+  return {challenges: await loadChallengeViews(server, viewerId, ids, now)};
 }
 
 export async function getChallenge(

@@ -8,11 +8,11 @@ import type {Profile, UserSummary} from '../../../common/api/profile';
 import type {SharedRingSnapshot} from '../../../common/api/snapshots';
 import {getDayInTimeZone} from '../../../common/day';
 import type {Day} from '../../../common/day';
+import {getDayEnd} from '../../../common/dayBoundaries';
 import {DAILY_NUDGE_LIMIT} from '../../../common/limits';
 import type {ServerContext} from '../context';
 import {queryRows} from '../database';
 import {ApiError} from '../http/ApiError';
-import {getDayEnd} from '../time';
 import {listFriendIds} from './friendships';
 
 interface FriendRow extends UserSummary {

@@ -4,6 +4,8 @@ import type {RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+// Longer than the 60-second idle timeout of common load balancers, which reuse connections.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface HttpServer {
   port: number;
@@ -15,7 +17,7 @@ export async function startHttpServer(
   app: RequestListener,
   address: {host: string; port: number},
 ): Promise<HttpServer> {
-  const server = createServer(app);
+  const server = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
   // `close` ends only the connections that are idle when it is called.
   server.on('request', (_request, response) => {
     response.on('close', () => {

@@ -6,8 +6,8 @@ export function renderSupportPage(supportEmail: string): string {
     `<p>Write to <a href="mailto:${supportEmail}">${supportEmail}</a> and we’ll help.</p>
 
     <h2>A health ring stays at 0</h2>
-    <p>Open the Health app, tap your picture, then Apps, then Circlet, and turn on the data
-    you want to track. Stand hours, exercise minutes and time in daylight need an Apple
+    <p>In the Settings app, tap Privacy &amp; Security, then Health, then Circlet, and turn on
+    the data you want to track. Stand hours, exercise minutes and time in daylight need an Apple
     Watch.</p>
 
     <h2>Pro is missing on a new phone</h2>

@@ -1,7 +1,7 @@
 import {requireSuccess} from '../../../test/support/createApiClient';
-import {NOW} from './setUpTestServer';
+import {NOW} from './setUpRouteTests';
 
-export const CHALLENGE_ID = 'challenge';
+const CHALLENGE_ID = 'challenge';
 export const CHALLENGE_PATH = `/challenges/${CHALLENGE_ID}`;
 
 /** By default, the challenge runs from 2 to 4 March 2027. */

@@ -8,7 +8,7 @@ import {
   makeFriends,
   signInTestUser,
 } from '../../../test/support/signInTestUser';
-import {NOW, TODAY} from './setUpTestServer';
+import {NOW, TODAY} from './setUpRouteTests';
 
 export function buildSnapshot(overrides = {}) {
   return {
