@@ -7,6 +7,7 @@ import {
 } from '../../database/clusterRepository';
 import type {Day} from '../../../common/day';
 import type {Cluster} from '../../domain/ring';
+import {commitRingRemoval} from '../challenges/leaveThunks';
 import {commitWrite, type WriteThunk} from './commitWrite';
 
 export function createCluster(
@@ -31,7 +32,9 @@ export function reorderClusters(clusterIds: string[]): WriteThunk {
 
 /** Also deletes the cluster's rings, archived ones included. */
 export function deleteCluster(clusterId: string): WriteThunk {
-  return commitWrite(transaction => deleteClusterRow(transaction, clusterId));
+  return commitRingRemoval(transaction =>
+    deleteClusterRow(transaction, clusterId),
+  );
 }
 
 export function recordCelebration(clusterId: string, day: Day): WriteThunk {

@@ -11,6 +11,7 @@ import {
   upsertRing,
 } from '../../database/ringRepository';
 import {isDailyRing, type Ring, type RingFields} from '../../domain/ring';
+import {commitRingRemoval} from '../challenges/leaveThunks';
 import {commitWrite, type WriteThunk} from './commitWrite';
 import {createPhoneEvent} from './createPhoneEvent';
 
@@ -84,7 +85,7 @@ export function updateRing(
 }
 
 export function archiveRing(ringId: string): WriteThunk {
-  return commitWrite((transaction, now) =>
+  return commitRingRemoval((transaction, now) =>
     archiveRingRow(transaction, ringId, now.day),
   );
 }
@@ -123,5 +124,5 @@ export function reorderRings(ringIds: string[]): WriteThunk {
 }
 
 export function deleteRing(ringId: string): WriteThunk {
-  return commitWrite(transaction => deleteRingRow(transaction, ringId));
+  return commitRingRemoval(transaction => deleteRingRow(transaction, ringId));
 }
