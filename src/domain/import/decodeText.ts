@@ -1,11 +1,16 @@
 import {strFromU8} from 'fflate';
-import {DAMAGED_FILE_MESSAGE, ImportError} from './ImportError';
+import {ImportError} from './ImportError';
 
-/** Decodes UTF-8. On Hermes the result keeps a byte order mark. */
+/** Decodes UTF-8, keeping a byte order mark. Throws ImportError if `bytes` is not valid UTF-8. */
 export function decodeText(bytes: Uint8Array): string {
   try {
-    return strFromU8(bytes);
+    // decodeURIComponent is the only native, validating UTF-8 decoder on Hermes.
+    // `escape` percent-encodes its input from a string of one character per byte.
+    return decodeURIComponent(escape(strFromU8(bytes, true)));
   } catch (cause) {
-    throw new ImportError(DAMAGED_FILE_MESSAGE, cause);
+    throw new ImportError(
+      'Circlet can’t read this file, because it isn’t UTF-8 text. If it’s from a spreadsheet, save it as “CSV UTF-8” and try again.',
+      cause,
+    );
   }
 }

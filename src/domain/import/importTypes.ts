@@ -2,7 +2,7 @@ import type {Day, DayRange} from '../../../common/day';
 import type {RingSource} from '../../../common/ringSource';
 import type {RingRevision} from '../ring';
 
-export type ImportFormat = 'Circlet' | 'Loop' | 'HabitKit' | 'Streaks';
+type ImportFormat = 'Circlet' | 'Loop' | 'HabitKit' | 'Streaks';
 
 export interface DayRecord {
   day: Day;
@@ -46,7 +46,7 @@ export interface ImportedRing {
 }
 
 /** Something in the file that does not carry over. */
-export interface ImportWarning {
+interface ImportWarning {
   /** The `name` of an imported ring, or `null` if the warning concerns the file. */
   ringName: string | null;
   message: string;

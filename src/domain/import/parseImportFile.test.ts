@@ -1,5 +1,6 @@
+import {Buffer} from 'node:buffer';
 import fc from 'fast-check';
-import {strToU8} from 'fflate';
+import {strFromU8, strToU8, zipSync} from 'fflate';
 import {
   buildCircletCsv,
   buildHabitKitJson,
@@ -50,6 +51,31 @@ describe('format detection', () => {
 
   it.each(VALID_FILES)('rejects a truncated %s file', (_format, bytes) => {
     expect(() => parseImportFile(bytes.slice(0, -8))).toThrow('incomplete');
+  });
+});
+
+describe('text encoding', () => {
+  const csv = strFromU8(buildCircletCsv([{ring: 'Café'}]));
+
+  it('reads UTF-8', () => {
+    expect(parseImportFile(strToU8(csv)).rings[0].name).toBe('Café');
+  });
+
+  it.each([
+    ['Windows-1252', Buffer.from(csv, 'latin1')],
+    ['UTF-16', Buffer.from(`\ufeff${csv}`, 'utf16le')],
+    [
+      'Windows-1252 inside a zip',
+      zipSync({'Habits.csv': Buffer.from('Position,Name\n1,Café', 'latin1')}),
+    ],
+  ])('rejects %s', (_encoding, bytes) => {
+    expect(() => parseImportFile(bytes)).toThrow('isn’t UTF-8');
+  });
+
+  it('keeps text that looks percent-encoded', () => {
+    expect(parseRows([{ring: '100%25 %u00e9'}]).rings[0].name).toBe(
+      '100%25 %u00e9',
+    );
   });
 });
 

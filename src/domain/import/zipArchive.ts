@@ -1,4 +1,4 @@
-import {Inflate, ZipPassThrough} from 'fflate';
+import {Inflate, strFromU8, ZipPassThrough} from 'fflate';
 import {decodeText} from './decodeText';
 import {assertUncompressedSize} from './fileLimits';
 import {DAMAGED_FILE_MESSAGE, ImportError} from './ImportError';
@@ -61,7 +61,9 @@ function readCentralDirectory(bytes: Uint8Array): ZipArchive {
     const localExtraLength = readUint16(localOffset + 28);
     const dataOffset =
       localOffset + LOCAL_HEADER_LENGTH + pathLength + localExtraLength;
-    archive.set(decodeText(readBytes(pathOffset, pathLength)), {
+    // Latin-1, because zip tools differ in path encoding and only the ASCII parts are matched.
+    const path = strFromU8(readBytes(pathOffset, pathLength), true);
+    archive.set(path, {
       isDeflated: readUint16(recordOffset + 10) !== 0,
       checksum: view.getInt32(recordOffset + 16, true),
       storedBytes: readBytes(dataOffset, readUint32(recordOffset + 20)),
@@ -131,9 +133,11 @@ function extractEntry(archive: ZipArchive, path: string): Uint8Array {
 
 /** Returns the text of the entry at `path`. Throws ImportError if it is missing or corrupt. */
 export function readZipText(archive: ZipArchive, path: string): string {
+  let bytes: Uint8Array;
   try {
-    return decodeText(extractEntry(archive, path));
+    bytes = extractEntry(archive, path);
   } catch (cause) {
     throw new ImportError(DAMAGED_FILE_MESSAGE, cause);
   }
+  return decodeText(bytes);
 }

@@ -5,6 +5,8 @@ export interface CsvRow {
   /** 1-based, as a spreadsheet shows it. */
   rowNumber: number;
   fields: string[];
+  /** A field opens a quotation and never closes it, so it includes later rows. */
+  hasUnclosedQuote: boolean;
 }
 
 export interface CsvTable {
@@ -37,10 +39,12 @@ export function parseCsvRows(text: string, delimiter: string): CsvRow[] {
     delimiter,
     newline: '\n',
     // A spreadsheet can append a million blank rows, so none is retained.
-    step: ({data: fields}) => {
+    step: ({data: fields, errors}) => {
       rowNumber += 1;
       if (fields.some(field => field.trim() !== '')) {
-        rows.push({rowNumber, fields});
+        const hasUnclosedQuote =
+          errors.length > 0 && fields.some(field => field.includes('\n'));
+        rows.push({rowNumber, fields, hasUnclosedQuote});
       }
     },
   });
@@ -84,7 +88,12 @@ export function hasColumn(table: CsvTable, column: string): boolean {
   return table.columnKeys.includes(getColumnKey(column));
 }
 
-function assertFieldCount(row: CsvRow, minFieldCount: number): void {
+function assertRowComplete(row: CsvRow, minFieldCount: number): void {
+  if (row.hasUnclosedQuote) {
+    throw new ImportError(
+      `Row ${row.rowNumber} has a quotation mark that isn’t closed. Remove it and try again.`,
+    );
+  }
   if (row.fields.length < minFieldCount) {
     throw new ImportError(
       `Row ${row.rowNumber} is incomplete, so the file may have been cut off. Export it again, then choose the new copy.`,
@@ -96,17 +105,17 @@ function assertFieldCount(row: CsvRow, minFieldCount: number): void {
 export function assertLastRowComplete({rows, columnKeys}: CsvTable): void {
   const lastRow = rows.at(-1);
   if (lastRow) {
-    assertFieldCount(lastRow, columnKeys.filter(Boolean).length);
+    assertRowComplete(lastRow, columnKeys.filter(Boolean).length);
   }
 }
 
 /**
  * Returns the trimmed field, or an empty string if `table` has no such column.
- * Throws ImportError if `row` ends before the column.
+ * Throws ImportError if `row` ends before the column or has an unclosed quote.
  */
 export function getField(table: CsvTable, row: CsvRow, column: string): string {
   const columnIndex = table.columnKeys.indexOf(getColumnKey(column));
-  assertFieldCount(row, columnIndex + 1);
+  assertRowComplete(row, columnIndex + 1);
   return row.fields[columnIndex]?.trim() ?? '';
 }
 

@@ -111,3 +111,11 @@ describe('before Loop 2.3.1', () => {
     ]);
   });
 });
+
+it('rejects an unclosed quotation mark, which would hide the rows after it', () => {
+  const checkmarks = ['2027-01-02,YES_MANUAL,"Dune', '2027-01-01,YES_MANUAL,'];
+
+  expect(() => parseImportFile(buildLoopZip([{checkmarks}]))).toThrow(
+    'Row 2 has a quotation mark that isn’t closed',
+  );
+});
