@@ -27,6 +27,18 @@ export async function saveHealthRefreshDay(
   );
 }
 
+/** Sets the refresh day to `endDay`, unless a restore has moved it before `startDay`, which would leave days unread. */
+export async function advanceHealthRefreshDay(
+  transaction: Transaction,
+  ringId: string,
+  {startDay, endDay}: DayRange,
+): Promise<void> {
+  const storedDay = await findHealthRefreshDay(transaction, ringId);
+  if (storedDay === undefined || storedDay >= startDay) {
+    await saveHealthRefreshDay(transaction, ringId, endDay);
+  }
+}
+
 export function listHealthValues(
   transaction: Transaction,
   ringId: string,

@@ -14,7 +14,10 @@ export interface HealthValue {
   timeZone: string | null;
 }
 
-type LocalDay = Pick<LocalTime, 'day' | 'timeZone'>;
+interface RefreshContext {
+  now: Pick<LocalTime, 'day' | 'timeZone'>;
+  lastRefreshDay: Day | undefined;
+}
 
 const INITIAL_DAY_COUNT = 30;
 
@@ -40,7 +43,7 @@ export function computeRefreshRange(
 function shouldReplaceValue(
   stored: HealthValue,
   value: number,
-  now: LocalDay,
+  {now, lastRefreshDay}: RefreshContext,
 ): boolean {
   if (stored.timeZone === null) {
     // The last day of an imported file is usually incomplete.
@@ -49,7 +52,8 @@ function shouldReplaceValue(
   const isToday = stored.day === now.day;
   if (stored.timeZone !== now.timeZone) {
     // The same date spans other hours after travel, which must not remove progress.
-    return isToday && value > stored.value;
+    const wasReadBeforeDayEnd = isToday || stored.day === lastRefreshDay;
+    return wasReadBeforeDayEnd && value > stored.value;
   }
   // Revoked access reads as 0, which must not erase a past day.
   return value !== stored.value && (isToday || value > 0);
@@ -59,17 +63,17 @@ function shouldReplaceValue(
 export function listChangedHealthValues(
   storedValues: HealthValue[],
   sumsByDay: Record<Day, number>,
-  now: LocalDay,
+  context: RefreshContext,
 ): HealthValue[] {
   const storedByDay = new Map(storedValues.map(stored => [stored.day, stored]));
   return Object.entries(sumsByDay)
     .map(([day, sum]) => ({
       day,
       value: roundAmount(sum),
-      timeZone: now.timeZone,
+      timeZone: context.now.timeZone,
     }))
     .filter(({day, value}) => {
       const stored = storedByDay.get(day);
-      return stored ? shouldReplaceValue(stored, value, now) : value > 0;
+      return stored ? shouldReplaceValue(stored, value, context) : value > 0;
     });
 }

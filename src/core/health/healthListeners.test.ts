@@ -147,6 +147,19 @@ describe('a ring with 6,000 steps yesterday and today', () => {
     expect(getProgress().streak.current).toBe(3);
   });
 
+  it('counts the steps taken after the last refresh of a travel day', async () => {
+    storeSteps(['2027-01-05'], 2000);
+    await app.moveToDay('2027-01-05');
+    await app.stop();
+    storeSteps(['2027-01-05'], 9000);
+    app.services.clock.setTimeZone('America/Denver');
+    app.services.clock.setLocalTime('2027-01-06', '09:00');
+
+    app = await startTestStore(app.services);
+
+    expect(getProgress().streak.current).toBe(3);
+  });
+
   it('commits nothing when no value changed', async () => {
     const previousVersion = selectRingDataVersion(app.getState());
 

@@ -1,4 +1,4 @@
-import type {Day} from '../../../common/day';
+import type {DayRange} from '../../../common/day';
 import {
   findHealthRefreshDay,
   listHealthValues,
@@ -16,8 +16,8 @@ export interface HealthReading {
   ringId: string;
   result: HealthReadResult;
   changedValues: HealthValue[];
-  /** `null` if the stored refresh day stays as it is. */
-  changedRefreshDay: Day | null;
+  /** The days that were read; `null` if the stored refresh day stays as it is. */
+  refreshedRange: DayRange | null;
 }
 
 /** Compares the health store with the ring's stored days. Rejects if a read fails. */
@@ -50,10 +50,9 @@ export async function readHealthRing(
     changedValues: listChangedHealthValues(
       storedValues,
       {...sumsByDay, [now.day]: isReadable ? todaySum : 0},
-      now,
+      {now, lastRefreshDay},
     ),
     // The days without access stay in the range until access is granted.
-    changedRefreshDay:
-      isReadable && lastRefreshDay !== now.day ? now.day : null,
+    refreshedRange: isReadable && lastRefreshDay !== now.day ? range : null,
   };
 }

@@ -1,6 +1,6 @@
 import type {Transaction} from '../../database/Database';
 import {
-  saveHealthRefreshDay,
+  advanceHealthRefreshDay,
   saveHealthValues,
 } from '../../database/healthRepository';
 import {findRing} from '../../database/ringRepository';
@@ -11,25 +11,25 @@ import {healthRingRead} from './healthSlice';
 import {readHealthRing, type HealthReading} from './readHealthRing';
 
 function buildFailedReading(ringId: string): HealthReading {
-  return {ringId, result: 'failed', changedValues: [], changedRefreshDay: null};
+  return {ringId, result: 'failed', changedValues: [], refreshedRange: null};
 }
 
 function hasChanges(reading: HealthReading): boolean {
-  return reading.changedValues.length > 0 || reading.changedRefreshDay !== null;
+  return reading.changedValues.length > 0 || reading.refreshedRange !== null;
 }
 
 async function saveReadings(
   transaction: Transaction,
   readings: HealthReading[],
 ): Promise<void> {
-  for (const {ringId, changedValues, changedRefreshDay} of readings) {
+  for (const {ringId, changedValues, refreshedRange} of readings) {
     // The ring may have been deleted during the read.
     if ((await findRing(transaction, ringId)) === undefined) {
       continue;
     }
     await saveHealthValues(transaction, ringId, changedValues);
-    if (changedRefreshDay !== null) {
-      await saveHealthRefreshDay(transaction, ringId, changedRefreshDay);
+    if (refreshedRange !== null) {
+      await advanceHealthRefreshDay(transaction, ringId, refreshedRange);
     }
   }
 }
