@@ -1,8 +1,7 @@
 import {toByteArray} from 'base64-js';
 import {strToU8} from 'fflate';
-import {getErrorMessage} from '../../../common/getErrorMessage';
 import type {AppThunk} from '../storeTypes';
-import {toastShown} from '../toast/toastSlice';
+import {showError} from '../toast/showError';
 import {loadHistoryCsv} from './loadHistoryCsv';
 
 /** Opens the share sheet with the whole history as a CSV file. */
@@ -16,8 +15,7 @@ export function exportHistory(): AppThunk<Promise<void>> {
         bytes: strToU8(await loadHistoryCsv(database, today)),
       });
     } catch (error) {
-      const message = `Couldn’t export your history. (${getErrorMessage(error)})`;
-      dispatch(toastShown({kind: 'error', message}));
+      dispatch(showError('Couldn’t export your history.', error));
     }
   };
 }
@@ -34,8 +32,7 @@ export function shareProgressCard(
         bytes: toByteArray(await captureImage()),
       });
     } catch (error) {
-      const message = `Couldn’t share your progress card. (${getErrorMessage(error)})`;
-      dispatch(toastShown({kind: 'error', message}));
+      dispatch(showError('Couldn’t share your progress card.', error));
     }
   };
 }

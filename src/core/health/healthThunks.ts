@@ -1,6 +1,6 @@
-import {getErrorMessage} from '../../../common/getErrorMessage';
 import type {HealthMetric} from '../../../common/ringSource';
 import type {AppThunk} from '../storeTypes';
+import {showError} from '../toast/showError';
 import {toastShown} from '../toast/toastSlice';
 import {waitUntil} from '../waitUntil';
 import {
@@ -36,12 +36,7 @@ export function requestHealthAccess(
       await dispatch(refreshHealthRings());
       return true;
     } catch (error) {
-      dispatch(
-        toastShown({
-          kind: 'error',
-          message: `Couldn’t connect to Health. (${getErrorMessage(error)})`,
-        }),
-      );
+      dispatch(showError('Couldn’t connect to Health.', error));
       return false;
     }
   };

@@ -1,7 +1,6 @@
-import {getErrorMessage} from '../../../common/getErrorMessage';
 import type {PushPermission} from '../../services/PushService';
 import type {AppThunk} from '../storeTypes';
-import {toastShown} from '../toast/toastSlice';
+import {showError} from '../toast/showError';
 import {
   notificationPermissionRead,
   selectNotificationPermission,
@@ -15,12 +14,7 @@ export function requestNotificationPermission(): AppThunk<
     try {
       dispatch(notificationPermissionRead(await push.requestPermission()));
     } catch (error) {
-      dispatch(
-        toastShown({
-          kind: 'error',
-          message: `Couldn’t turn on notifications. (${getErrorMessage(error)})`,
-        }),
-      );
+      dispatch(showError('Couldn’t turn on notifications.', error));
     }
     return selectNotificationPermission(getState());
   };

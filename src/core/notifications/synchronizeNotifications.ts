@@ -1,11 +1,10 @@
-import {getErrorMessage} from '../../../common/getErrorMessage';
 import {diffNotifications} from '../../domain/diffNotifications';
 import {planNotifications} from '../../domain/planNotifications';
 import type {RingSchedule} from '../../domain/ringSchedule';
 import {selectDailyRings, selectRingProgress} from '../rings/ringSelectors';
 import {selectSettings} from '../settings/settingsSlice';
 import type {AppThunk, RootState} from '../storeTypes';
-import {toastShown} from '../toast/toastSlice';
+import {showError} from '../toast/showError';
 import {notificationPermissionRead} from './notificationsSlice';
 
 function listRingSchedules(state: RootState): RingSchedule[] {
@@ -45,11 +44,6 @@ function applyNotificationPlan(): AppThunk<Promise<void>> {
 export function synchronizeNotifications(): AppThunk<Promise<void>> {
   return dispatch =>
     dispatch(applyNotificationPlan()).catch(error => {
-      dispatch(
-        toastShown({
-          kind: 'error',
-          message: `Couldn’t update your reminders. (${getErrorMessage(error)})`,
-        }),
-      );
+      dispatch(showError('Couldn’t update your reminders.', error));
     });
 }
