@@ -1,9 +1,8 @@
-import {getErrorMessage} from '../../../common/getErrorMessage';
 import type {Unsubscribe} from '../../services/Unsubscribe';
 import {createSerialTask} from '../../utils/createSerialTask';
-import {selectRingDataVersion} from '../rings/ringSelectors';
+import {selectHasRings, selectRingDataVersion} from '../rings/ringSelectors';
 import type {ListenerContext} from '../storeTypes';
-import {toastShown} from '../toast/toastSlice';
+import {showError} from '../toast/showError';
 import {importInbox} from './importInbox';
 import {selectDeviceSnapshot} from './selectDeviceSnapshot';
 
@@ -25,10 +24,10 @@ export function startDeviceSyncListeners({
 
   function showSyncError(error: unknown): void {
     dispatch(
-      toastShown({
-        kind: 'error',
-        message: `Couldn’t sync with your widgets and watch. Nothing was lost. (${getErrorMessage(error)})`,
-      }),
+      showError(
+        'Couldn’t sync with your widgets and watch. Nothing was lost.',
+        error,
+      ),
     );
   }
 
@@ -50,6 +49,11 @@ export function startDeviceSyncListeners({
     predicate: (_action, state, previousState) =>
       selectRingDataVersion(state) !== selectRingDataVersion(previousState),
     effect: requestPublication,
+  });
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectHasRings(state) && !selectHasRings(previousState),
+    effect: requestImport,
   });
 
   requestSynchronization();

@@ -2,6 +2,7 @@ import {parseInboxEvent} from '../../domain/parseInboxEvent';
 import type {RingEvent} from '../../domain/ringEvent';
 import type {InboxFile} from '../../services/DeviceSyncService';
 import {importDeviceEvents} from '../rings/logThunks';
+import {selectHasRings} from '../rings/ringSelectors';
 import type {AppThunk} from '../storeTypes';
 
 // Below the 500 ids per device that a snapshot lists, so that it lists a whole batch.
@@ -39,7 +40,11 @@ function parseBatch(files: InboxFile[]): ParsedBatch {
 export function importInbox(
   publishSnapshot: () => Promise<void>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {deviceSync}) => {
+  return async (dispatch, getState, {deviceSync}) => {
+    // After a reinstall, the watch sends its events before a restore brings their rings back.
+    if (!selectHasRings(getState())) {
+      return;
+    }
     let files: InboxFile[];
     do {
       files = await deviceSync.readInbox(BATCH_SIZE);

@@ -24,6 +24,10 @@ export function selectAllRings(state: RootState): Ring[] {
   return state.rings.rings;
 }
 
+export function selectHasRings(state: RootState): boolean {
+  return selectAllRings(state).length > 0;
+}
+
 export const selectUnarchivedRings = createSelector([selectAllRings], rings =>
   rings.filter(ring => !ring.archived),
 );
