@@ -1,9 +1,9 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {persistStore, type Persistor} from 'redux-persist';
-import {loadRingData} from '../database/loadRingData';
 import {migrateDatabase} from '../database/migrateDatabase';
 import {api} from '../services/api';
 import type {AppServices} from '../services/AppServices';
+import {loadCurrentDay} from './clock/loadCurrentDay';
 import {loadPersistedSlices} from './persistence';
 import {createRootReducer} from './rootReducer';
 import {startListeners} from './startListeners';
@@ -30,9 +30,7 @@ export async function startStore(services: AppServices): Promise<StartedStore> {
     store.dispatch(showWriteError(error));
   });
   const localTime = clock.getLocalTime();
-  const ringData = await database.runTransaction(transaction =>
-    loadRingData(transaction, localTime.day),
-  );
+  const ringData = await loadCurrentDay(services);
 
   const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch>();
   const store: AppStore = configureStore({

@@ -9,3 +9,8 @@ export interface LocalTime {
   /** IANA identifier. */
   timeZone: string;
 }
+
+/** Returns whether both times have the same date and time zone, and so the same day bounds. */
+export function isSameLocalDay(first: LocalTime, second: LocalTime): boolean {
+  return first.day === second.day && first.timeZone === second.timeZone;
+}

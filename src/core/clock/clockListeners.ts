@@ -1,8 +1,11 @@
+import {isSameLocalDay} from '../../domain/localTime';
 import type {Unsubscribe} from '../../services/Unsubscribe';
-import {reloadRingData} from '../rings/commitWrite';
 import {selectToday} from '../rings/ringSelectors';
+import {ringDataLoaded} from '../rings/ringsSlice';
 import type {ListenerContext} from '../storeTypes';
-import {clockChanged} from './clockSlice';
+import {showError} from '../toast/showError';
+import {clockChanged, selectLocalTime} from './clockSlice';
+import {loadCurrentDay} from './loadCurrentDay';
 
 export function startClockListeners({
   dispatch,
@@ -10,10 +13,18 @@ export function startClockListeners({
   services,
 }: ListenerContext): Unsubscribe[] {
   function synchronizeClock(): void {
-    const localTime = services.clock.getLocalTime();
-    dispatch(clockChanged(localTime));
-    if (localTime.day !== selectToday(getState())) {
-      dispatch(reloadRingData());
+    const previousTime = selectLocalTime(getState());
+    const now = services.clock.getLocalTime();
+    dispatch(clockChanged(now));
+    // The second condition retries a failed load.
+    if (
+      !isSameLocalDay(previousTime, now) ||
+      now.day !== selectToday(getState())
+    ) {
+      loadCurrentDay(services).then(
+        ringData => dispatch(ringDataLoaded(ringData)),
+        error => dispatch(showError('Couldn’t load today’s rings.', error)),
+      );
     }
   }
 

@@ -68,8 +68,3 @@ export function commitValueWrite(ringId: string, write: Write): WriteThunk {
       }),
     );
 }
-
-/** Loads every ring again for the clock's current day. */
-export function reloadRingData(): WriteThunk {
-  return commitWrite(async () => {});
-}
