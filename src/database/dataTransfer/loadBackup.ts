@@ -13,7 +13,7 @@ import {
 } from '../../domain/transferProgress';
 import {listBadges} from '../badgeRepository';
 import {listClusters} from '../clusterRepository';
-import type {SqlValue, Transaction} from '../Database';
+import type {Transaction} from '../Database';
 import {findHealthRefreshDay, listHealthValues} from '../healthRepository';
 import {listRestDays} from '../restDayRepository';
 import {listRevisions} from '../revisionRepository';
@@ -38,16 +38,16 @@ async function listEventRows(
   transaction: Transaction,
   ringId: string,
 ): Promise<EventRow[]> {
-  const rows = await transaction.execute<Record<string, SqlValue>>(
-    `SELECT type, id, day, at, device, COALESCE(delta, entry_id, start_value) AS payload
-     FROM ring_events WHERE ring_id = ? ORDER BY day, at`,
+  // One JSON value is far cheaper to pass to JavaScript than an object per event.
+  const [row] = await transaction.execute<{json: string}>(
+    `SELECT json_group_array(
+       json_array(type, id, day, at, device, COALESCE(delta, entry_id, start_value))
+       ORDER BY day, at
+     ) AS json
+     FROM ring_events WHERE ring_id = ?`,
     [ringId],
   );
-  // The table's CHECK constraints tie the payload's type to the event's type.
-  return rows.map(
-    ({type, id, day, at, device, payload}) =>
-      [type, id, day, at, device, payload] as EventRow,
-  );
+  return JSON.parse(row?.json ?? '[]');
 }
 
 async function listHealthValueRows(
