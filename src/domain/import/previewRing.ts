@@ -1,4 +1,4 @@
-import {listDays, type Day} from '../../../common/day';
+import {getEarlierDay, listDays, type Day} from '../../../common/day';
 import {summarizeDay, type RingHistory} from '../daySummary';
 import type {DailyRing} from '../ring';
 import {computeStreak, type Streak} from '../streak';
@@ -26,7 +26,10 @@ export function previewRing(
     match?.history ?? EMPTY_HISTORY,
     ring,
   );
-  const startDay = history.revisions[0]?.effectiveDay ?? today;
+  const startDay = getEarlierDay(
+    history.revisions[0]?.effectiveDay ?? today,
+    ring.dayRange?.startDay ?? today,
+  );
   const arrivesArchived = ring.archived && match === undefined;
   const endDay = arrivesArchived ? (ring.dayRange?.endDay ?? today) : today;
   const daySummaries = listDays(startDay, endDay).map(day =>
