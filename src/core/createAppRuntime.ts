@@ -3,7 +3,7 @@ import type {Unsubscribe} from '../services/Unsubscribe';
 import {createEmitter} from '../utils/createEmitter';
 import {startStore, type StartedStore} from './startStore';
 
-export type RuntimeState =
+type RuntimeState =
   | {status: 'loading'}
   | ({status: 'ready'} & StartedStore)
   | {status: 'failed'; error: unknown};

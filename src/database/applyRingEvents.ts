@@ -1,29 +1,32 @@
 import {getEarlierDay, getLaterDay} from '../../common/day';
-import {isDailyRing, type Ring} from '../domain/ring';
 import type {RingEvent} from '../domain/ringEvent';
 import {updateCounter} from './counterRepository';
 import type {Transaction} from './Database';
 import {recomputeDayValues} from './dayValueRepository';
 import {insertEvents} from './eventRepository';
-import {findRing} from './ringRepository';
+import {findManualRingKind} from './ringRepository';
 
 async function applyEventsToRing(
   transaction: Transaction,
-  ring: Ring,
+  ringId: string,
   events: RingEvent[],
 ): Promise<void> {
+  const kind = await findManualRingKind(transaction, ringId);
+  if (kind === undefined) {
+    return;
+  }
   const newEvents = await insertEvents(transaction, events);
   if (newEvents.length === 0) {
     return;
   }
-  if (isDailyRing(ring)) {
+  if (kind === 'daily') {
     const days = newEvents.map(event => event.day);
-    await recomputeDayValues(transaction, ring.id, {
+    await recomputeDayValues(transaction, ringId, {
       startDay: days.reduce(getEarlierDay),
       endDay: days.reduce(getLaterDay),
     });
   } else {
-    await updateCounter(transaction, ring.id, newEvents);
+    await updateCounter(transaction, ringId, newEvents);
   }
 }
 
@@ -37,10 +40,7 @@ export async function applyRingEvents(
   events: RingEvent[],
 ): Promise<void> {
   for (const ringId of new Set(events.map(event => event.ringId))) {
-    const ring = await findRing(transaction, ringId);
-    if (ring?.source === 'manual') {
-      const ringEvents = events.filter(event => event.ringId === ringId);
-      await applyEventsToRing(transaction, ring, ringEvents);
-    }
+    const ringEvents = events.filter(event => event.ringId === ringId);
+    await applyEventsToRing(transaction, ringId, ringEvents);
   }
 }

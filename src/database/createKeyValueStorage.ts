@@ -1,17 +1,17 @@
 import type {Storage} from 'redux-persist';
 import type {Database} from './Database';
-import {deleteValue, findValue, saveValue} from './keyValueRepository';
+import {deleteKeyValue, findKeyValue, saveKeyValue} from './keyValueRepository';
 
 /** Returns the redux-persist storage engine over the `key_values` table. */
 export function createKeyValueStorage(database: Database): Storage {
   return {
     getItem: (key: string) =>
-      database.runTransaction(transaction => findValue(transaction, key)),
+      database.runTransaction(transaction => findKeyValue(transaction, key)),
     setItem: (key: string, value: string) =>
       database.runTransaction(transaction =>
-        saveValue(transaction, key, value),
+        saveKeyValue(transaction, key, value),
       ),
     removeItem: (key: string) =>
-      database.runTransaction(transaction => deleteValue(transaction, key)),
+      database.runTransaction(transaction => deleteKeyValue(transaction, key)),
   };
 }

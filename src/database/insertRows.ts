@@ -12,12 +12,11 @@ export async function insertRows<ReturnedRow = never>(
   sql: string,
   rows: SqlValue[][],
 ): Promise<ReturnedRow[]> {
+  const rowPlaceholder = `(${rows[0]?.map(() => '?').join()})`;
   const returnedRows: ReturnedRow[] = [];
   for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
     const batch = rows.slice(index, index + ROWS_PER_STATEMENT);
-    const placeholders = batch
-      .map(row => `(${row.map(() => '?').join()})`)
-      .join();
+    const placeholders = batch.map(() => rowPlaceholder).join();
     const batchResult = await transaction.execute<ReturnedRow>(
       sql.replace(':rows', placeholders),
       batch.flat(),

@@ -1,6 +1,6 @@
 import type {Transaction} from './Database';
 
-export async function findValue(
+export async function findKeyValue(
   transaction: Transaction,
   key: string,
 ): Promise<string | undefined> {
@@ -11,7 +11,7 @@ export async function findValue(
   return row?.value;
 }
 
-export async function saveValue(
+export async function saveKeyValue(
   transaction: Transaction,
   key: string,
   value: string,
@@ -22,7 +22,7 @@ export async function saveValue(
   );
 }
 
-export async function deleteValue(
+export async function deleteKeyValue(
   transaction: Transaction,
   key: string,
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import type {RingEvent} from '../domain/ringEvent';
+import type {ProcessedEvent} from '../domain/ringEvent';
 import type {Transaction} from './Database';
 import {insertRows} from './insertRows';
 
@@ -14,10 +14,18 @@ export async function listProcessedEventIds(
   return rows.map(row => row.id);
 }
 
+export function listProcessedEvents(
+  transaction: Transaction,
+): Promise<ProcessedEvent[]> {
+  return transaction.execute(
+    'SELECT id, device FROM processed_events ORDER BY sequence',
+  );
+}
+
 /** A resent event becomes the newest again, so that its sender receives the acknowledgment. */
 export async function recordProcessedEvents(
   transaction: Transaction,
-  events: Pick<RingEvent, 'id' | 'device'>[],
+  events: ProcessedEvent[],
 ): Promise<void> {
   await insertRows(
     transaction,

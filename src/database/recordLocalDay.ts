@@ -4,7 +4,7 @@ import {isSameLocalDay, type LocalTime} from '../domain/localTime';
 import {isDailyRing} from '../domain/ring';
 import type {Transaction} from './Database';
 import {listDaySummaries} from './historyRepository';
-import {findValue, saveValue} from './keyValueRepository';
+import {findKeyValue, saveKeyValue} from './keyValueRepository';
 import {insertRestDays} from './restDayRepository';
 import {listRings} from './ringRepository';
 
@@ -29,7 +29,7 @@ export async function recordLocalDay(
   transaction: Transaction,
   now: LocalTime,
 ): Promise<void> {
-  const storedJson = await findValue(transaction, LOCAL_TIME_KEY);
+  const storedJson = await findKeyValue(transaction, LOCAL_TIME_KEY);
   if (storedJson !== undefined) {
     const storedTime: LocalTime = JSON.parse(storedJson);
     if (isSameLocalDay(storedTime, now)) {
@@ -40,5 +40,5 @@ export async function recordLocalDay(
       await markSkippedDay(transaction, skippedDay);
     }
   }
-  await saveValue(transaction, LOCAL_TIME_KEY, JSON.stringify(now));
+  await saveKeyValue(transaction, LOCAL_TIME_KEY, JSON.stringify(now));
 }

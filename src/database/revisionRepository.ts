@@ -1,7 +1,8 @@
-import type {Day} from '../../common/day';
+import {MIN_DAY, type Day} from '../../common/day';
 import type {RingRevision} from '../domain/ring';
 import type {Transaction} from './Database';
 import {getHistoryStartDay} from './dayValueRepository';
+import {insertRows} from './insertRows';
 import {invalidateStreak} from './streakRepository';
 
 /** Returns the revision in effect on `startDay` and all later ones, oldest first. */
@@ -27,6 +28,30 @@ export async function listRevisions(
   return rows.map(row => ({...row, activeDays: JSON.parse(row.activeDays)}));
 }
 
+/** Replaces the revisions that take effect on or after `startDay`. */
+export async function replaceRevisions(
+  transaction: Transaction,
+  ringId: string,
+  revisions: RingRevision[],
+  startDay: Day = MIN_DAY,
+): Promise<void> {
+  await transaction.execute(
+    'DELETE FROM ring_revisions WHERE ring_id = ? AND effective_day >= ?',
+    [ringId, startDay],
+  );
+  await insertRows(
+    transaction,
+    'INSERT INTO ring_revisions (ring_id, effective_day, goal, active_days) VALUES :rows',
+    revisions.map(({effectiveDay, goal, activeDays}) => [
+      ringId,
+      effectiveDay,
+      goal,
+      JSON.stringify(activeDays),
+    ]),
+  );
+  await invalidateStreak(transaction, ringId, startDay);
+}
+
 /** Applies `revision` to every day from its `effectiveDay` on. Earlier days are unchanged. */
 export async function saveRevision(
   transaction: Transaction,
@@ -42,19 +67,10 @@ export async function saveRevision(
      )`,
     [ringId, await getHistoryStartDay(transaction, ringId)],
   );
-  await transaction.execute(
-    'DELETE FROM ring_revisions WHERE ring_id = ? AND effective_day >= ?',
-    [ringId, revision.effectiveDay],
+  await replaceRevisions(
+    transaction,
+    ringId,
+    [revision],
+    revision.effectiveDay,
   );
-  await transaction.execute(
-    `INSERT INTO ring_revisions (ring_id, effective_day, goal, active_days)
-     VALUES (?, ?, ?, ?)`,
-    [
-      ringId,
-      revision.effectiveDay,
-      revision.goal,
-      JSON.stringify(revision.activeDays),
-    ],
-  );
-  await invalidateStreak(transaction, ringId, revision.effectiveDay);
 }

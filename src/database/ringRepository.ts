@@ -1,4 +1,4 @@
-import type {Ring} from '../domain/ring';
+import type {ClusterKind, Ring} from '../domain/ring';
 import type {Transaction} from './Database';
 
 interface RingRow extends Omit<
@@ -55,6 +55,19 @@ export async function getRing(
     throw new Error(`Ring ${ringId} does not exist`);
   }
   return ring;
+}
+
+/** Returns `undefined` for a health ring or a deleted ring. */
+export async function findManualRingKind(
+  transaction: Transaction,
+  ringId: string,
+): Promise<ClusterKind | undefined> {
+  const [row] = await transaction.execute<{kind: ClusterKind}>(
+    `SELECT IIF(goal IS NULL, 'session', 'daily') AS kind
+     FROM rings WHERE id = ? AND source = 'manual'`,
+    [ringId],
+  );
+  return row?.kind;
 }
 
 /** Returns the `order` that follows the last ring of `clusterId`. */

@@ -3,7 +3,7 @@ import type {Streak} from '../domain/streak';
 import type {Transaction} from './Database';
 
 /** A streak over the ended days up to and including `throughDay`. */
-export interface CachedStreak extends Streak {
+interface CachedStreak extends Streak {
   throughDay: Day;
 }
 

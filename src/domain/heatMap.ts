@@ -20,7 +20,7 @@ export interface UnlockedDay extends DaySummary {
 /** A locked day carries no data, so that no view can reveal it. */
 export type HeatMapDay = UnlockedDay | {day: Day; shade: 'locked'};
 
-export interface HistoryBounds {
+interface HistoryBounds {
   historyStartDay: Day;
   today: Day;
 }

@@ -9,7 +9,7 @@ export interface ExportedRing {
   daySummaries: DaySummary[];
 }
 
-export const HISTORY_CSV_COLUMNS = [
+const HISTORY_CSV_COLUMNS = [
   'date',
   'cluster',
   'ring',

@@ -18,7 +18,7 @@ export interface LogEntry extends RingEventBase {
   delta: number;
 }
 
-export interface UndoEvent extends RingEventBase {
+interface UndoEvent extends RingEventBase {
   type: 'undo';
   entryId: string;
 }
@@ -29,3 +29,6 @@ export interface ResetEvent extends RingEventBase {
 }
 
 export type RingEvent = LogEntry | UndoEvent | ResetEvent;
+
+/** An inbox event that the phone has applied or discarded. */
+export type ProcessedEvent = Pick<RingEvent, 'id' | 'device'>;

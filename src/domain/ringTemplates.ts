@@ -3,7 +3,7 @@ import {HEALTH_METRIC_DETAILS} from './healthMetrics';
 import type {ClusterKind} from './ring';
 import type {RingFormValues} from './ringForm';
 
-export type RingTemplate = Pick<RingFormValues, 'name' | 'source' | 'unit'> &
+type RingTemplate = Pick<RingFormValues, 'name' | 'source' | 'unit'> &
   Partial<Pick<RingFormValues, 'goal' | 'step' | 'startValue'>>;
 
 export function getHealthTemplate(source: HealthMetric): RingTemplate {

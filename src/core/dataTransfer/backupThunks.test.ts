@@ -1,5 +1,6 @@
 import {strFromU8, unzipSync} from 'fflate';
 import {VERSION_1_BACKUP} from '../../../test/support/backupFixture';
+import {buildDeviceEntry} from '../../../test/support/buildDeviceEntry';
 import {
   createBackupBytes,
   dumpRingTables,
@@ -14,15 +15,7 @@ import {selectAllRings, selectCounter} from '../rings/ringSelectors';
 import {setRingSharing} from '../rings/ringThunks';
 import {selectSettings} from '../settings/settingsSlice';
 
-const WATCH_EVENT = {
-  type: 'log',
-  id: 'watch-1',
-  ringId: 'pushups',
-  day: '2027-01-04',
-  at: '2027-01-04T14:00:00.000Z',
-  device: 'watch',
-  delta: 10,
-};
+const WATCH_EVENT = buildDeviceEntry({id: 'watch-1', device: 'watch'});
 
 async function restoreOnNewPhone(bytes) {
   const store = await startTestStore();
@@ -110,6 +103,14 @@ describe('restoreBackup', () => {
     await restoreBytes(store, VERSION_1_BACKUP);
 
     expect(await dumpRingTables(store)).toEqual(expectedTables);
+  });
+
+  it('keeps the earlier settings when it fails midway', async () => {
+    const store = await startTestStore();
+    failAtSecondRing(store);
+
+    await restoreBytes(store, VERSION_1_BACKUP);
+
     expect(selectSettings(store.getState()).weeklySummary).toBe(true);
   });
 

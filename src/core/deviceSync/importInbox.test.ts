@@ -78,13 +78,22 @@ it('imports an inbox of several batches', async () => {
   expect(getProgress().today.value).toBe(650);
 });
 
-it('quarantines a corrupt file and imports the files after it', async () => {
-  services.deviceSync.inboxFiles.push({fileName: 'corrupt.json', content: '{'});
+describe('with a corrupt file before a valid one', () => {
+  beforeEach(async () => {
+    services.deviceSync.inboxFiles.push({
+      fileName: 'corrupt.json',
+      content: '{',
+    });
+    await deliverEvents([buildDeviceEntry()]);
+  });
 
-  await deliverEvents([buildDeviceEntry()]);
+  it('quarantines the corrupt file', () => {
+    expect(services.deviceSync.quarantinedFileNames).toEqual(['corrupt.json']);
+  });
 
-  expect(services.deviceSync.quarantinedFileNames).toEqual(['corrupt.json']);
-  expect(getProgress().today.value).toBe(10);
+  it('imports the valid file', () => {
+    expect(getProgress().today.value).toBe(10);
+  });
 });
 
 it('acknowledges the event of a deleted ring', async () => {

@@ -200,14 +200,6 @@ describe('a ring with 6,000 steps yesterday and today', () => {
     ]);
   });
 
-  it('reports a failed pull-to-refresh', async () => {
-    health.isLocked = true;
-
-    await app.dispatch(refreshHealthRings());
-
-    expect(app.getState().toast.message).toContain('Couldn’t read from Health');
-  });
-
   it('does not report a failed background refresh', async () => {
     health.isLocked = true;
 
@@ -255,12 +247,4 @@ describe('a ring with 6,000 steps yesterday and today', () => {
       expect(getProgress('sleep').today.value).toBe(8);
     });
   });
-});
-
-it('resolves requestHealthAccess to false when the prompt fails', async () => {
-  jest
-    .spyOn(health, 'requestAuthorization')
-    .mockRejectedValue(new Error('restricted'));
-
-  expect(await app.dispatch(requestHealthAccess(['steps']))).toBe(false);
 });

@@ -1,3 +1,4 @@
+import type {Day} from '../../../common/day';
 import {
   deleteClusterRow,
   insertCelebration,
@@ -5,7 +6,6 @@ import {
   updateClusterName,
   updateClusterOrder,
 } from '../../database/clusterRepository';
-import type {Day} from '../../../common/day';
 import type {Cluster} from '../../domain/ring';
 import {commitRingRemoval} from '../challenges/leaveThunks';
 import {commitWrite, type WriteThunk} from './commitWrite';

@@ -2,11 +2,10 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Day} from '../../../common/day';
 import type {Transaction} from '../../database/Database';
 import {loadRingData, loadRingValues} from '../../database/loadRingData';
-import {getRing} from '../../database/ringRepository';
 import type {LocalTime} from '../../domain/localTime';
 import type {AppThunk} from '../storeTypes';
 import {showWriteError} from '../toast/showWriteError';
-import {selectToday} from './ringSelectors';
+import {selectRing, selectToday} from './ringSelectors';
 import {ringDataLoaded, ringValuesLoaded} from './ringsSlice';
 
 /** `now` is the time of the dispatch, even if the transaction had to wait. */
@@ -58,10 +57,13 @@ export function commitValueWrite(ringId: string, write: Write): WriteThunk {
   return (dispatch, getState) =>
     dispatch(
       commitAndDispatch(write, async (transaction, today) => {
+        const ring = selectRing(getState(), ringId);
+        if (ring === undefined) {
+          throw new Error(`Ring ${ringId} does not exist`);
+        }
         if (today !== selectToday(getState())) {
           return readAllRings(transaction, today);
         }
-        const ring = await getRing(transaction, ringId);
         return ringValuesLoaded(
           await loadRingValues(transaction, [ring], today),
         );

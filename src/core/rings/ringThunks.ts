@@ -1,3 +1,4 @@
+import type {Day} from '../../../common/day';
 import {applyRingEvents} from '../../database/applyRingEvents';
 import {archiveRingRow} from '../../database/archiveRingRow';
 import {listClusters} from '../../database/clusterRepository';
@@ -10,7 +11,12 @@ import {
   updateRingOrder,
   upsertRing,
 } from '../../database/ringRepository';
-import {isDailyRing, type Ring, type RingFields} from '../../domain/ring';
+import {
+  isDailyRing,
+  type DailyRing,
+  type Ring,
+  type RingFields,
+} from '../../domain/ring';
 import {commitRingRemoval} from '../challenges/leaveThunks';
 import {commitWrite, type WriteThunk} from './commitWrite';
 import {createPhoneEvent} from './createPhoneEvent';
@@ -29,9 +35,18 @@ async function assertClusterKind(
   }
 }
 
+/** Applies a daily ring's goal and schedule from `effectiveDay` on. */
+function saveRingRevision(
+  transaction: Transaction,
+  {id, goal, activeDays}: DailyRing,
+  effectiveDay: Day,
+): Promise<void> {
+  return saveRevision(transaction, id, {effectiveDay, goal, activeDays});
+}
+
 export function createRing(ringId: string, fields: RingFields): WriteThunk {
   return commitWrite(async (transaction, now) => {
-    const {clusterId, goal, activeDays, startValue} = fields;
+    const {clusterId, startValue} = fields;
     const ring: Ring = {
       ...fields,
       id: ringId,
@@ -42,16 +57,12 @@ export function createRing(ringId: string, fields: RingFields): WriteThunk {
     };
     await assertClusterKind(transaction, clusterId, ring);
     await upsertRing(transaction, ring);
-    if (goal === null) {
+    if (isDailyRing(ring)) {
+      await saveRingRevision(transaction, ring, now.day);
+    } else {
       await applyRingEvents(transaction, [
         {...createPhoneEvent(ringId, now), type: 'reset', startValue},
       ]);
-    } else {
-      await saveRevision(transaction, ringId, {
-        effectiveDay: now.day,
-        goal,
-        activeDays,
-      });
     }
   });
 }
@@ -74,12 +85,8 @@ export function updateRing(
     const isRevised =
       goal !== storedRing.goal ||
       activeDays.join() !== storedRing.activeDays.join();
-    if (isRevised && goal !== null && !ring.archived) {
-      await saveRevision(transaction, ringId, {
-        effectiveDay: now.day,
-        goal,
-        activeDays,
-      });
+    if (isRevised && isDailyRing(ring) && !ring.archived) {
+      await saveRingRevision(transaction, ring, now.day);
     }
   });
 }
@@ -93,15 +100,10 @@ export function archiveRing(ringId: string): WriteThunk {
 export function restoreRing(ringId: string): WriteThunk {
   return commitWrite(async (transaction, now) => {
     const ring = await getRing(transaction, ringId);
-    const {clusterId, goal, activeDays} = ring;
-    const order = await getNextRingOrder(transaction, clusterId);
+    const order = await getNextRingOrder(transaction, ring.clusterId);
     await upsertRing(transaction, {...ring, archived: false, order});
-    if (goal !== null) {
-      await saveRevision(transaction, ringId, {
-        effectiveDay: now.day,
-        goal,
-        activeDays,
-      });
+    if (isDailyRing(ring)) {
+      await saveRingRevision(transaction, ring, now.day);
     }
   });
 }

@@ -3,7 +3,7 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {MIN_DAY} from '../../../common/day';
 import type {RingData, RingValues} from '../../database/loadRingData';
 
-export interface RingsState extends RingData {
+interface RingsState extends RingData {
   /** Increases with each commit, including those that change only days outside the store. */
   version: number;
 }

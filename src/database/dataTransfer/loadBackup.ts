@@ -15,6 +15,7 @@ import {listBadges} from '../badgeRepository';
 import {listClusters} from '../clusterRepository';
 import type {Transaction} from '../Database';
 import {findHealthRefreshDay, listHealthValues} from '../healthRepository';
+import {listProcessedEvents} from '../processedEventRepository';
 import {listRestDays} from '../restDayRepository';
 import {listRevisions} from '../revisionRepository';
 import {listRings} from '../ringRepository';
@@ -78,14 +79,6 @@ async function loadBackupRing(
       restDays: await listRestDays(transaction, id, MIN_DAY),
     },
   };
-}
-
-export function listProcessedEvents(
-  transaction: Transaction,
-): Promise<Backup['processedEvents']> {
-  return transaction.execute(
-    'SELECT id, device FROM processed_events ORDER BY sequence',
-  );
 }
 
 /** Reads everything that belongs to the user's rings, and nothing that belongs to an account. */

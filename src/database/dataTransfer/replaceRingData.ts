@@ -16,11 +16,13 @@ import type {Transaction} from '../Database';
 import {saveHealthRefreshDay, saveHealthValues} from '../healthRepository';
 import {insertRows} from '../insertRows';
 import {loadRingValues} from '../loadRingData';
-import {recordProcessedEvents} from '../processedEventRepository';
+import {
+  listProcessedEvents,
+  recordProcessedEvents,
+} from '../processedEventRepository';
 import {insertRestDays} from '../restDayRepository';
+import {replaceRevisions} from '../revisionRepository';
 import {upsertRing} from '../ringRepository';
-import {listProcessedEvents} from './loadBackup';
-import {replaceRevisions} from './replaceRevisions';
 
 function convertEventRow(ringId: string, row: EventRow): RingEvent {
   const [type, id, day, at, device, payload] = row;

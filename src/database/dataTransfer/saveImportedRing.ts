@@ -23,8 +23,8 @@ import type {Transaction} from '../Database';
 import {saveHealthRefreshDay, saveHealthValues} from '../healthRepository';
 import {refreshRingProgress} from '../refreshRingProgress';
 import {insertRestDays} from '../restDayRepository';
+import {replaceRevisions} from '../revisionRepository';
 import {getNextRingOrder, upsertRing} from '../ringRepository';
-import {replaceRevisions} from './replaceRevisions';
 
 /** Returns one entry per day for the difference, made at the time of the import. */
 function buildLogEntries(

@@ -1,6 +1,6 @@
 import type {Day} from '../../../common/day';
 import type {Cluster, Ring, RingRevision} from '../ring';
-import type {Device, RingEvent} from '../ringEvent';
+import type {Device, ProcessedEvent} from '../ringEvent';
 import type {Badge} from '../ringProgress';
 
 export const BACKUP_VERSION = 1;
@@ -56,7 +56,7 @@ export interface BackupManifest {
   clusters: BackupCluster[];
   rings: ManifestRing[];
   /** The inbox events that the histories include, oldest first. */
-  processedEvents: Pick<RingEvent, 'id' | 'device'>[];
+  processedEvents: ProcessedEvent[];
 }
 
 export interface BackupRing extends ManifestRing {
