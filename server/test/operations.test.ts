@@ -42,6 +42,16 @@ it('sends security headers and allows no other origin', async () => {
   expect(headers.get('Access-Control-Allow-Origin')).toBeNull();
 });
 
+it('logs a path without its user id', async () => {
+  const alice = await signInTestUser(server, 'Alice');
+
+  await alice.get(`/friends/${alice.userId}/snapshots`);
+
+  expect(JSON.parse(logLines.at(-1)).req.path).toBe(
+    '/friends/:userId/snapshots',
+  );
+});
+
 describe('when a query fails', () => {
   let alice;
   let response;
