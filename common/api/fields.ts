@@ -19,6 +19,9 @@ export const MAX_DAY_VALUE = 1_000_000_000;
 // The longest emoji sequence has 15 UTF-16 code units.
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
+// Excludes UTC offsets, and non-ASCII letters that lowercase to a cached identifier.
+const TIME_ZONE_PATTERN = /^[A-Za-z][\w/+-]*$/;
+
 // Yup's default type error quotes the whole received value, so each type sets its own.
 export const stringSchema = string().typeError('${path} must be a string');
 export const numberSchema = number().typeError('${path} must be a number');
@@ -64,7 +67,7 @@ function buildTextSchema(maxLength: number): StringSchema<string> {
 function isTimeZone(timeZone: string): boolean {
   try {
     getDayInTimeZone(new Date(0), timeZone);
-    return true;
+    return TIME_ZONE_PATTERN.test(timeZone);
   } catch {
     return false;
   }

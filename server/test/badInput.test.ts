@@ -74,6 +74,7 @@ it.each([
   ['value', 'as a string', '20'],
   ['goal', 'of 0', 0],
   ['timeZone', 'that does not exist', 'Mars/Olympus'],
+  ['timeZone', 'as an offset', '+23:59'],
   ['recordedAt', 'that does not exist', '2027-02-30T00:00:00.000Z'],
   ['recordedAt', 'in year 0', '0000-01-01T00:00:00.000Z'],
 ])('names the field when it refuses %s %s', async (field, _fault, value) => {
@@ -96,6 +97,14 @@ it.each([
   '/feed?cursor=99999999999999999999',
 ])('answers GET %s with 400', async path => {
   expect(await alice.get(path)).toEqual(buildRefusal(400, 'invalidRequest'));
+});
+
+it('refuses a non-ASCII time zone that lowercases to a cached one', async () => {
+  await alice.patch('/profile', {timeZone: 'Asia/Tokyo'});
+
+  expect(await alice.patch('/profile', {timeZone: 'Asia/To\u212Ayo'})).toEqual(
+    buildRefusal(400, 'invalidRequest'),
+  );
 });
 
 it('answers an unknown route with 404', async () => {
