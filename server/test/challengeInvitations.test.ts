@@ -168,6 +168,21 @@ describe('an invitation', () => {
   });
 });
 
+it.each([
+  ['deletes an old challenge that everyone has left', () => [alice, bob], []],
+  ['keeps an old challenge that has a participant', () => [bob], ['challenge']],
+])('%s', async (_outcome, getLeavingUsers, expectedIds) => {
+  await createChallenge(alice, [bob]);
+  for (const user of getLeavingUsers()) {
+    await user.post(`${CHALLENGE_PATH}/leave`);
+  }
+  server.setNow('2027-04-15T00:00:00Z');
+
+  await server.runJobs();
+
+  expect(await server.database('challenges').pluck('id')).toEqual(expectedIds);
+});
+
 it('starts without the invitees who did not answer', async () => {
   const [silentFriend] = await addFriends(server, alice, 1);
   await createChallenge(alice, [bob, silentFriend]);

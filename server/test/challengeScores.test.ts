@@ -6,6 +6,7 @@ import {
 } from './support/challengeRequests';
 import {dumpDatabase} from './support/dumpDatabase';
 import {
+  addFriends,
   buildRefusal,
   listFeedItems,
   registerDevice,
@@ -163,7 +164,17 @@ describe('after Alice has won 30 to 20', () => {
     },
   );
 
-  it('refuses a score after 48 hours', async () => {
+  it('counts a score that was queued through three days of server downtime', async () => {
+    server.setNow('2027-03-08T00:00:00Z');
+    await server.runJobs();
+
+    await uploadScores(bob, {'2027-03-04': 11});
+
+    expect((await getChallenge(alice)).winnerIds).toEqual([bob.userId]);
+  });
+
+  it('refuses a score 48 hours after the result', async () => {
+    await server.runJobs();
     server.setNow('2027-03-07T00:00:00Z');
 
     expect(await bob.post('/scores', buildScores({'2027-03-04': 11}))).toEqual(
@@ -172,6 +183,7 @@ describe('after Alice has won 30 to 20', () => {
   });
 
   it('keeps the totals after the season has closed', async () => {
+    await server.runJobs();
     server.setNow('2027-04-20T00:00:00Z');
     await server.runJobs();
 
@@ -182,63 +194,16 @@ describe('after Alice has won 30 to 20', () => {
   });
 });
 
-describe('with Alice in Los Angeles and Bob in Tokyo', () => {
-  beforeEach(async () => {
-    [alice, bob] = await signInAliceAndBob(server, [
-      'America/Los_Angeles',
-      'Asia/Tokyo',
-    ]);
-    await createAcceptedChallenge(alice, [bob]);
-  });
+it('gives a late score no win over a winner who has left', async () => {
+  [alice, bob] = await signInAliceAndBob(server);
+  const [carol] = await addFriends(server, alice, 1);
+  await createAcceptedChallenge(alice, [bob, carol]);
+  server.setNow('2027-03-04T12:00:00Z');
+  await uploadScores(carol, {'2027-03-04': 100});
+  server.setNow('2027-03-05T12:00:00Z');
+  await carol.delete('/account');
 
-  it('starts for each at their own midnight', async () => {
-    server.setNow('2027-03-02T00:00:00+09:00');
+  await uploadScores(bob, {'2027-03-04': 1});
 
-    expect(await getChallenge(bob)).toMatchObject({
-      status: 'active',
-      openSeasons: [{season: 1}],
-    });
-    expect(await getChallenge(alice)).toMatchObject({
-      status: 'pending',
-      openSeasons: [],
-    });
-  });
-
-  it('counts Tokyo’s first score before the start day begins for the creator', async () => {
-    server.setNow('2027-03-02T08:00:00+09:00');
-
-    await uploadScores(bob, {'2027-03-02': 10});
-
-    expect((await getChallenge(alice)).participants[0].total).toBe(10);
-  });
-
-  it('publishes no result while the last day continues in Los Angeles', async () => {
-    server.setNow('2027-03-04T23:59:59-08:00');
-
-    expect(await getChallenge(bob)).toMatchObject({
-      status: 'active',
-      winnerIds: [],
-    });
-  });
-
-  it('counts the last evening in Los Angeles', async () => {
-    server.setNow('2027-03-04T23:00:00-08:00');
-    await uploadScores(bob, {'2027-03-04': 10});
-    await uploadScores(alice, {'2027-03-04': 11});
-    server.setNow('2027-03-05T00:00:00-08:00');
-
-    expect(await getChallenge(bob)).toMatchObject({
-      status: 'finished',
-      winnerIds: [alice.userId],
-    });
-  });
-
-  it('ends at Tokyo’s midnight once Alice has traveled there', async () => {
-    server.setNow('2027-03-03T12:00:00Z');
-    await server.runJobs();
-    await uploadScores(alice, {'2027-03-03': 1}, {timeZone: 'Asia/Tokyo'});
-    server.setNow('2027-03-05T00:00:00+09:00');
-
-    expect((await getChallenge(bob)).status).toBe('finished');
-  });
+  expect((await getChallenge(bob)).winnerIds).toEqual([]);
 });

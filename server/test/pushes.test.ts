@@ -148,6 +148,23 @@ describe('delivery', () => {
     expect(await deliverPushes()).toHaveLength(3);
   });
 
+  it.each([
+    ['the ring is unshared', () => alice.delete('/snapshots/pushups')],
+    [
+      'the recipient blocks the owner',
+      () => bob.post(`/friends/${alice.userId}/block`),
+    ],
+  ])(
+    'cancels an undelivered completion when %s',
+    async (_cause, revokeAccess) => {
+      await shareRing(alice, {value: 50});
+
+      await revokeAccess();
+
+      expect(await deliverPushes()).toEqual([]);
+    },
+  );
+
   it('does not retry a refused push', async () => {
     sendPush.mockResolvedValue({status: 'refused', reason: 'BadDeviceToken'});
     await nudgeBob();

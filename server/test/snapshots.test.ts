@@ -64,6 +64,22 @@ describe('PUT /snapshots', () => {
     ]);
   });
 
+  it('keeps the owner’s time zone when an upload from before the trip arrives late', async () => {
+    await alice.patch('/profile', {timeZone: 'Pacific/Auckland'});
+
+    await shareRing(alice, {timeZone: 'UTC', recordedAt: EARLIER});
+
+    expect((await getFriends(bob)).friends[0].today).toBe('2027-03-02');
+  });
+
+  it('stores a lone surrogate as U+FFFD', async () => {
+    await shareRing(alice, {name: 'Run \ud83c'});
+
+    expect(await listVisibleRings(bob, alice)).toMatchObject([
+      {name: 'Run \ufffd'},
+    ]);
+  });
+
   it('ignores a retry that arrives after a newer write', async () => {
     await shareRing(alice, {value: 30});
     await shareRing(alice, {value: 20, recordedAt: EARLIER});

@@ -22,7 +22,7 @@ export function updateProfile(
         .where('id', user.userId)
         .update({display_name: displayName});
     }
-    await updateTimeZone(context, user, timeZone);
+    await updateTimeZone(context, user, {timeZone});
     return {...user, displayName, timeZone};
   });
 }

@@ -44,7 +44,7 @@ export async function signIn(
   const identity = await server.appleIdentity.verifyCredential(request);
   return runInTransaction(server, async context => {
     const profile = await upsertUser(context.transaction, identity, request);
-    await updateTimeZone(context, profile, request.timeZone);
+    await updateTimeZone(context, profile, request);
     const token = await createAuthSession(context, profile.userId);
     return {token, profile: {...profile, timeZone: request.timeZone}};
   });

@@ -18,7 +18,7 @@ export async function acceptChallenge(
 ): Promise<void> {
   await runInTransaction(server, async context => {
     const {transaction, now} = context;
-    await updateTimeZone(context, user, request.timeZone);
+    await updateTimeZone(context, user, request);
     await lockAndAdvanceChallenge(context, id);
 
     const participantKey = {challenge_id: id, user_id: user.userId};

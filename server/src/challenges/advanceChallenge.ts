@@ -1,6 +1,7 @@
 import {runInTransaction} from '../context';
 import type {ServerContext, TransactionContext} from '../context';
 import {loadChallenge} from './challengeQueries';
+import {getFirstScoreDay} from './challengeState';
 import {computeTransition} from './lifeCycle';
 import {publishResults} from './results';
 
@@ -24,6 +25,10 @@ export async function advanceChallenge(
       .update({status: 'left'});
   }
   await publishResults(context, challenge, transition.newResults);
+  await transaction('challenge_scores')
+    .where('challenge_id', id)
+    .where('day', '<', getFirstScoreDay(challenge, now))
+    .delete();
 }
 
 /**

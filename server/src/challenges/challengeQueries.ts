@@ -1,9 +1,7 @@
 import type {Knex} from 'knex';
-import {getSeason} from '../../../common/api/seasons';
-import type {Day} from '../../../common/day';
 import {queryRows} from '../database';
 import {ApiError} from '../http/ApiError';
-import {countPublishedSeasons} from './challengeState';
+import {getFirstScoreDay} from './challengeState';
 import type {
   ChallengeState,
   ParticipantState,
@@ -64,16 +62,13 @@ export function selectChallengeIds(
     .select('id');
 }
 
-/** Returns the first day of the oldest season that is displayed or accepts late scores. */
-function getFirstScoreDay(
-  challenge: Omit<ChallengeState, 'scores'>,
-  now: Date,
-): Day {
-  const oldestOpenResult = challenge.results.findLast(
-    ({closesAt}) => now < closesAt,
+/** Builds a query for the challenges that every participant has left. */
+export function selectEmptyChallenges(database: Knex): Knex.QueryBuilder {
+  return database('challenges').whereNotExists(
+    database('challenge_participants')
+      .where('challenge_id', database.ref('challenges.id'))
+      .whereNot('status', 'left'),
   );
-  const season = oldestOpenResult?.season ?? countPublishedSeasons(challenge);
-  return getSeason(challenge, Math.max(season, 1)).startDay;
 }
 
 /** Loads any number of challenges, newest first, in four queries. */

@@ -3,6 +3,8 @@ import type {
   ChallengeParticipant,
 } from '../../../common/api/challenges';
 import type {DayScore} from '../../../common/api/scores';
+import {getSeason} from '../../../common/api/seasons';
+import type {Day} from '../../../common/day';
 
 export interface ParticipantState extends Pick<
   ChallengeParticipant,
@@ -68,4 +70,16 @@ export function countPublishedSeasons({
   results,
 }: Pick<ChallengeState, 'results'>): number {
   return results[0]?.season ?? 0;
+}
+
+/** Returns the first day of the oldest season that is displayed or accepts late scores. */
+export function getFirstScoreDay(
+  challenge: Omit<ChallengeState, 'scores'>,
+  now: Date,
+): Day {
+  const oldestOpenResult = challenge.results.findLast(
+    ({closesAt}) => now < closesAt,
+  );
+  const season = oldestOpenResult?.season ?? countPublishedSeasons(challenge);
+  return getSeason(challenge, Math.max(season, 1)).startDay;
 }

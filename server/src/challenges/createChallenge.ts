@@ -87,7 +87,7 @@ export async function createChallenge(
     }
 
     await validateNewChallenge(context, creator.userId, request);
-    await updateTimeZone(context, creator, request.timeZone);
+    await updateTimeZone(context, creator, request);
     await insertChallenge(context, creator.userId, request);
     await enqueuePush(context, {
       recipientIds: request.friendIds,

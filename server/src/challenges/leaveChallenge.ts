@@ -2,7 +2,11 @@ import type {Knex} from 'knex';
 import type {TransactionContext} from '../context';
 import {ApiError} from '../http/ApiError';
 import {advanceChallenge, lockAndAdvanceChallenge} from './advanceChallenge';
-import {loadChallenge, selectChallengeIds} from './challengeQueries';
+import {
+  loadChallenge,
+  selectChallengeIds,
+  selectEmptyChallenges,
+} from './challengeQueries';
 import {computeLastSeason} from './lifeCycle';
 
 async function deleteParticipantData(
@@ -75,13 +79,12 @@ export async function leaveAllChallenges(
   for (const {id} of challenges) {
     await leaveChallenge(context, userId, id);
   }
-  await transaction.raw(
-    `delete from challenges
-     where id in (select challenge_id from challenge_participants where user_id = :userId)
-       and not exists (
-         select from challenge_participants
-         where challenge_id = challenges.id and status <> 'left'
-       )`,
-    {userId},
-  );
+  await selectEmptyChallenges(transaction)
+    .whereIn(
+      'id',
+      transaction('challenge_participants')
+        .where('user_id', userId)
+        .select('challenge_id'),
+    )
+    .delete();
 }

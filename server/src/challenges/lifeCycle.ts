@@ -63,7 +63,8 @@ function publishEndedSeasons(challenge: ChallengeState, now: Date): Transition {
     newResults.push({
       season,
       winnerIds: computeWinnerIds(challenge, season),
-      closesAt: addMilliseconds(endTime, LATE_SCORE_WINDOW_MS),
+      // From `now`, not `endTime`, so that scores queued during downtime still count.
+      closesAt: addMilliseconds(now, LATE_SCORE_WINDOW_MS),
     });
   }
   return {status: 'finished', lastSeason, newResults, nextTransitionAt: null};

@@ -58,7 +58,11 @@ export async function reviseResults(
   before: ChallengeState,
   after: ChallengeState,
 ): Promise<void> {
-  for (const {season} of after.results) {
+  // The totals of winners who have left are deleted, so a late score cannot be compared with them.
+  const revisableResults = after.results.filter(
+    result => result.winnerIds.length > 0,
+  );
+  for (const {season} of revisableResults) {
     const previousWinnerIds = computeWinnerIds(before, season);
     const winnerIds = computeWinnerIds(after, season);
     if (winnerIds.join() !== previousWinnerIds.join()) {

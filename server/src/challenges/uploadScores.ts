@@ -71,7 +71,7 @@ export async function uploadScores(
   await runInTransaction(server, async context => {
     const {transaction, now} = context;
     const {challengeId} = request;
-    await updateTimeZone(context, user, request.timeZone);
+    await updateTimeZone(context, user, request);
     await lockAndAdvanceChallenge(context, challengeId);
     const challenge = await loadChallenge(transaction, challengeId, now);
     if (findParticipant(challenge, user.userId)?.status !== 'accepted') {

@@ -4,6 +4,7 @@ import {leaveCommonChallenges} from '../challenges/leaveChallenge';
 import {runInTransaction} from '../context';
 import type {ServerContext, TransactionContext} from '../context';
 import {ApiError} from '../http/ApiError';
+import {cancelPushesBetween} from '../pushes/pushService';
 import {findFriendshipBetween, setFriendshipStatus} from './friendships';
 import type {Friendship} from './friendships';
 
@@ -17,14 +18,17 @@ async function lockFriendship(
 }
 
 async function endFriendship(
-  {transaction}: TransactionContext,
+  context: TransactionContext,
   {id, requesterId, addresseeId}: Friendship,
 ): Promise<void> {
+  const {transaction} = context;
+  const userIds = [requesterId, addresseeId];
   await setFriendshipStatus(transaction, id, 'removed');
   await transaction('feed_items')
-    .whereIn('user_id', [requesterId, addresseeId])
-    .whereIn('actor_id', [requesterId, addresseeId])
+    .whereIn('user_id', userIds)
+    .whereIn('actor_id', userIds)
     .delete();
+  await cancelPushesBetween(context, userIds);
 }
 
 /** Also withdraws a pending request. Does nothing for a stranger. */

@@ -1,8 +1,9 @@
+import {selectEmptyChallenges} from '../challenges/challengeQueries';
 import type {ServerContext} from '../context';
 import {getOldestSnapshotDay} from '../snapshots/snapshotService';
 import {addMilliseconds, DAY_MS} from '../time';
 
-const FEED_RETENTION_MS = 30 * DAY_MS;
+const ACTIVITY_RETENTION_MS = 30 * DAY_MS;
 // Longer than all delivery attempts together.
 const PUSH_RETENTION_MS = DAY_MS;
 
@@ -11,11 +12,16 @@ export async function deleteExpiredRows({
   getNow,
 }: ServerContext): Promise<void> {
   const now = getNow();
-  const feedCutoff = addMilliseconds(now, -FEED_RETENTION_MS);
+  const activityCutoff = addMilliseconds(now, -ACTIVITY_RETENTION_MS);
   const pushCutoff = addMilliseconds(now, -PUSH_RETENTION_MS);
 
-  await database('feed_items').where('created_at', '<', feedCutoff).delete();
-  await database('nudges').where('sent_at', '<', feedCutoff).delete();
+  await database('feed_items')
+    .where('created_at', '<', activityCutoff)
+    .delete();
+  await database('nudges').where('sent_at', '<', activityCutoff).delete();
+  await selectEmptyChallenges(database)
+    .where('created_at', '<', activityCutoff)
+    .delete();
   await database('snapshots')
     .where('day', '<', getOldestSnapshotDay(now))
     .delete();

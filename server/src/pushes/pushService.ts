@@ -8,6 +8,8 @@ interface PushRequest extends PushContent {
   recipientIds: string[];
   /** The user whom the text names. Deleting that account cancels the push. */
   actorId: string | null;
+  /** The snapshot that the text names. Unsharing its ring cancels the push. */
+  snapshotId?: string;
 }
 
 /** Enqueues one delivery for each device of each recipient. */
@@ -18,15 +20,30 @@ export async function enqueuePush(
   const messages = await queryRows<JobData['deliverPush']>(
     context.transaction,
     `insert into push_messages
-       (device_token, actor_id, title, body, url, interruption_level, created_at)
-     select token, :actorId, :title, :body, :url, :interruptionLevel, :now
+       (device_token, actor_id, snapshot_id, title, body, url, interruption_level, created_at)
+     select token, :actorId, :snapshotId, :title, :body, :url, :interruptionLevel, :now
      from device_tokens
      join auth_sessions on token_hash = auth_token_hash
      where user_id = any(:recipientIds)
      returning id as "pushMessageId"`,
-    {...request, now: context.now},
+    {snapshotId: null, ...request, now: context.now},
   );
   await enqueueJobs(context, 'deliverPush', messages);
+}
+
+/** Cancels the undelivered pushes from any of `userIds` to any other. */
+export async function cancelPushesBetween(
+  {transaction}: TransactionContext,
+  userIds: string[],
+): Promise<void> {
+  const deviceTokens = transaction('device_tokens')
+    .join('auth_sessions', 'token_hash', 'auth_token_hash')
+    .whereIn('user_id', userIds)
+    .select('token');
+  await transaction('push_messages')
+    .whereIn('actor_id', userIds)
+    .whereIn('device_token', deviceTokens)
+    .delete();
 }
 
 export async function deliverPush(

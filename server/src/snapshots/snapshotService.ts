@@ -73,7 +73,7 @@ export async function putSnapshot(
   );
   if (snapshot && (snapshot.isFeedStale || timeZone !== owner.timeZone)) {
     await runInTransaction(server, async context => {
-      await updateTimeZone(context, owner, timeZone);
+      await updateTimeZone(context, owner, request);
       await syncCompletion(context, {...owner, timeZone}, snapshot.id);
     });
   }

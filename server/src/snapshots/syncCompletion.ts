@@ -63,6 +63,7 @@ export async function syncCompletion(
     await enqueuePush(context, {
       recipientIds: friendIds,
       actorId: owner.userId,
+      snapshotId,
       title: 'Ring closed',
       body: `${owner.displayName} closed ${snapshot.name}.`,
       url: ACTIVITY_URL,
