@@ -18,31 +18,16 @@ import {sendNudgeRequest} from '../../services/nudges.api';
 import type {RequestDefinition} from '../../services/queuedRequest';
 import {requireAccountPro} from '../account/profileThunks';
 import type {AppThunk} from '../storeTypes';
+import {buildResultToast, QUEUED_TOAST} from '../syncQueue/resultToasts';
 import {
   enqueueRequest,
   submitRequest,
   type SubmitResult,
 } from '../syncQueue/syncQueueThunks';
-import {toastShown, type Toast} from '../toast/toastSlice';
+import {toastShown} from '../toast/toastSlice';
 import {selectNextFriendNeedsPro} from './friendSelectors';
 
 type GatedResult<Response> = SubmitResult<Response> | {status: 'cancelled'};
-
-const QUEUED_TOAST: Toast = {
-  kind: 'info',
-  message: 'We’ll send that as soon as you’re back online.',
-};
-
-function buildResultToast(result: SubmitResult, sentMessage: string): Toast {
-  switch (result.status) {
-    case 'sent':
-      return {kind: 'success', message: sentMessage};
-    case 'refused':
-      return {kind: 'error', message: result.error.message};
-    case 'queued':
-      return QUEUED_TOAST;
-  }
-}
 
 function formatFriendshipMessage({displayName}: UserSummary): string {
   return `You and ${displayName} are now friends.`;

@@ -4,6 +4,7 @@ import type {IconName} from '../../components/Icon';
 import {BRAND_COLORS} from '../../theme/colors';
 import {formatDay} from '../../utils/formatDate';
 import {formatAmountWithUnit} from '../../utils/formatNumber';
+import {formatUserNames} from '../../utils/formatUserNames';
 
 interface FeedItemDescription {
   icon: IconName;
@@ -14,27 +15,16 @@ interface FeedItemDescription {
   detail?: string;
 }
 
-function joinNames(names: string[]): string {
-  return names.length > 1
-    ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
-    : names.join('');
-}
-
 function describeChallengeResult(
   {metric, season, winners}: FeedPayloads['challengeResult'],
   viewerId: string | null,
 ): FeedItemDescription {
-  const otherNames = winners
-    .filter(winner => winner.userId !== viewerId)
-    .map(winner => winner.displayName);
-  const names =
-    otherNames.length < winners.length ? ['You', ...otherNames] : otherNames;
   const description = {
     icon: 'trophy',
     colorHex: BRAND_COLORS.amber,
     detail: season > 1 ? `Season ${season}` : undefined,
   } as const;
-  if (names.length === 0) {
+  if (winners.length === 0) {
     return {
       ...description,
       subject: `The ${metric} challenge`,
@@ -43,8 +33,8 @@ function describeChallengeResult(
   }
   return {
     ...description,
-    subject: joinNames(names),
-    predicate: `${names.length > 1 ? 'tied' : 'won'} the ${metric} challenge`,
+    subject: formatUserNames(winners, viewerId),
+    predicate: `${winners.length > 1 ? 'tied' : 'won'} the ${metric} challenge`,
   };
 }
 
