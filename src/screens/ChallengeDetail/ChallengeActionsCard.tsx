@@ -8,6 +8,7 @@ import {RowGroup} from '../../components/RowGroup';
 import {stopRecurrence} from '../../core/challenges/challengeThunks';
 import {selectDailyRings} from '../../core/rings/ringSelectors';
 import {toastShown} from '../../core/toast/toastSlice';
+import {hasEnded} from '../../domain/challenges/schedule';
 import {useAppNavigation} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -66,6 +67,9 @@ export function ChallengeActionsCard({
           <ListRow
             icon="exit-outline"
             title="Leave challenge"
+            subtitle={
+              hasEnded(challenge) ? 'Removes it from your list' : undefined
+            }
             destructive
             onPress={onLeave}
           />

@@ -13,7 +13,7 @@ import {
 import {useTheme} from '../../hooks/useTheme';
 import {CARD_PADDING, SPACING} from '../../theme/metrics';
 import {getStandingColor} from '../Challenges/challengeArcs';
-import {getStandingName} from '../Challenges/challengeText';
+import {formatShortNames} from '../Challenges/challengeText';
 import {DailyBars} from './DailyBars';
 
 interface DailyScoresCardProps {
@@ -48,7 +48,7 @@ export function DailyScoresCard({
           variant={side.isViewer ? 'captionStrong' : 'caption'}
           color={side.isViewer ? 'text' : 'secondaryText'}
           style={styles.legendName}>
-          {getStandingName(side)}
+          {formatShortNames(challenge, [side], viewer.userId)}
         </AppText>
       </View>
     );
@@ -62,14 +62,14 @@ export function DailyScoresCard({
           showsHorizontalScrollIndicator={false}
           style={styles.chipBar}
           contentContainerStyle={styles.chips}>
-          {opponents.map(({userId, displayName}) => (
+          {opponents.map(candidate => (
             <Chip
-              key={userId}
+              key={candidate.userId}
               role="radio"
-              label={displayName}
-              accessibilityLabel={`Compare with ${displayName}`}
-              selected={userId === opponent.userId}
-              onPress={() => setSelectedId(userId)}
+              label={formatShortNames(challenge, [candidate], viewer.userId)}
+              accessibilityLabel={`Compare with ${candidate.displayName}`}
+              selected={candidate.userId === opponent.userId}
+              onPress={() => setSelectedId(candidate.userId)}
             />
           ))}
         </ScrollView>

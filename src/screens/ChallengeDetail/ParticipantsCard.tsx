@@ -24,10 +24,14 @@ export function ParticipantsCard({
   challenge,
   viewerId,
 }: ParticipantsCardProps): ReactElement {
+  const participants = [
+    ...challenge.participants.filter(({status}) => status === 'accepted'),
+    ...challenge.participants.filter(({status}) => status === 'invited'),
+  ];
   return (
     <Card title="Who’s in" style={styles.card}>
       <RowGroup>
-        {challenge.participants.map(participant => (
+        {participants.map(participant => (
           <ListRow
             key={participant.userId}
             title={formatUserNames([participant], viewerId)}

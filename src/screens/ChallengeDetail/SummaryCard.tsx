@@ -14,6 +14,7 @@ import {
   countRemainingDays,
   describeStatus,
   formatRank,
+  formatShortNames,
   isViewerAhead,
 } from '../Challenges/challengeText';
 
@@ -71,6 +72,9 @@ export function SummaryCard({
       left={getDayStatistic(challenge, today)}
       right={getScopeStatistic(challenge)}>
       <View>
+        <AppText variant="label" color="secondaryText" align="center">
+          {metric}
+        </AppText>
         <AppText
           role="heading"
           variant="title"
@@ -78,15 +82,15 @@ export function SummaryCard({
           color={isViewerAhead(challenge, viewerId) ? 'success' : 'text'}>
           {describeStatus(challenge, viewerId)}
         </AppText>
-        <AppText color="secondaryText" align="center">
-          {metric} · {formatDayRange(challenge)}
+        <AppText variant="caption" color="secondaryText" align="center">
+          {formatDayRange(challenge)}
         </AppText>
       </View>
       {headToHead && (
         <PairedStatistics
           colorHex={colorHex}
           left={{
-            label: headToHead.opponent.displayName,
+            label: formatShortNames(challenge, [headToHead.opponent], viewerId),
             value: formatAmountWithUnit(headToHead.opponent.total, unit),
           }}
           right={{

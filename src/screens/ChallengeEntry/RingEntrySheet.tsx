@@ -5,8 +5,8 @@ import type {Challenge} from '../../../common/api/challenges';
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
-import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {Chip} from '../../components/Chip';
+import {ChipGroup} from '../../components/ChipGroup';
 import {selectEntryClusterId} from '../../core/challenges/challengeSelectors';
 import {
   acceptChallenge,
@@ -28,7 +28,6 @@ import {
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useServices} from '../../hooks/useServices';
-import {formatAmountWithUnit} from '../../utils/formatNumber';
 import {NewRingFields} from './NewRingFields';
 import {useHealthConsent} from './useHealthConsent';
 
@@ -52,7 +51,7 @@ export function RingEntrySheet({
   challenge,
   onClose,
 }: RingEntrySheetProps): ReactElement {
-  const {id: challengeId, metric, source, colorHex} = challenge;
+  const {id: challengeId, source} = challenge;
   const dispatch = useAppDispatch();
   const {decimalSeparator} = useServices();
   const {consentDialog, requireConsent} = useHealthConsent();
@@ -97,27 +96,25 @@ export function RingEntrySheet({
     <>
       <BottomSheet visible={visible} title="Choose your ring" onClose={onClose}>
         <AppText color="secondaryText">{describeEntry(challenge)}</AppText>
-        <RowGroup>
+        <ChipGroup>
           {listEligibleRings(challenge, rings).map(ring => (
-            <ListRow
+            <Chip
               key={ring.id}
-              icon="disc"
-              iconColorHex={ring.colorHex}
-              title={ring.name}
-              subtitle={`${formatAmountWithUnit(ring.goal, ring.unit)} a day`}
-              checked={ring.id === selectedRingId}
+              role="radio"
+              label={ring.name}
+              colorHex={ring.colorHex}
+              selected={ring.id === selectedRingId}
               onPress={() => setSelectedRingId(ring.id)}
             />
           ))}
-          <ListRow
+          <Chip
+            role="radio"
+            label="New ring"
             icon="add"
-            iconColorHex={colorHex}
-            title="New ring"
-            subtitle={`Adds ${metric} to your rings`}
-            checked={isNewRing}
+            selected={isNewRing}
             onPress={() => setSelectedRingId(undefined)}
           />
-        </RowGroup>
+        </ChipGroup>
         {isNewRing && <NewRingFields form={form} />}
         <Button
           label={isInvitation(challenge) ? 'Join challenge' : 'Use this ring'}

@@ -19,7 +19,7 @@ interface ParticipationModals {
 const DECLINE_TEXTS = {
   title: 'Decline this challenge?',
   message: 'You won’t be able to join it later.',
-  confirmLabel: 'Decline',
+  confirmLabel: 'Decline it',
 };
 
 const LEAVE_TEXTS = {

@@ -70,10 +70,14 @@ function renderEmblem(
   );
 }
 
-function describePeriod(challenge: Challenge): string {
-  return challenge.status !== 'pending' && hasMultipleSeasons(challenge)
-    ? `Season ${challenge.season}`
-    : formatCount(challenge.days, 'day');
+function describeScope(challenge: Challenge): string {
+  const {status, days, season, participants} = challenge;
+  if (status === 'pending' || status === 'cancelled') {
+    return formatCount(days, 'day');
+  }
+  return hasMultipleSeasons(challenge)
+    ? `Season ${season}`
+    : formatCount(participants.length, 'person', 'people');
 }
 
 export function ChallengeRow({challenge}: ChallengeRowProps): ReactElement {
@@ -88,7 +92,7 @@ export function ChallengeRow({challenge}: ChallengeRowProps): ReactElement {
     ? 'Choose a ring to keep scoring'
     : describeStatus(challenge, viewerId);
   const statusColor = isViewerAhead(challenge, viewerId) ? 'success' : 'text';
-  const details = `${describePeriod(challenge)} · ${describeTiming(challenge, today)}`;
+  const details = `${describeScope(challenge)} · ${describeTiming(challenge, today)}`;
   return (
     <Touchable
       accessibilityLabel={`${challenge.metric} challenge`}

@@ -7,6 +7,7 @@ import {selectChallenges} from '../../core/challenges/challengeSelectors';
 import {useAppNavigation} from '../../hooks/routes';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useTheme} from '../../hooks/useTheme';
 import {useGetChallengesQuery} from '../../services/challenges.api';
 import {BRAND_COLORS} from '../../theme/colors';
 import {FirstLoadCard} from '../CacheStatus/FirstLoadCard';
@@ -15,6 +16,7 @@ import {useParticipationModals} from '../ChallengeEntry/useParticipationModals';
 import {ChallengeList} from './ChallengeList';
 
 export function ChallengesContainer(): ReactElement {
+  const {isDark} = useTheme();
   const navigation = useAppNavigation();
   const query = useGetChallengesQuery();
   useRefetchOnFocus(query.refetch);
@@ -48,7 +50,11 @@ export function ChallengesContainer(): ReactElement {
           />
         </Card>
       ) : (
-        <Button icon="add" variant="inverse" {...createAction} />
+        <Button
+          icon="add"
+          variant={isDark ? 'translucent' : 'inverse'}
+          {...createAction}
+        />
       )}
       <ChallengeList
         challenges={challenges}

@@ -1,4 +1,5 @@
 import type {Challenge} from '../../../common/api/challenges';
+import type {UserSummary} from '../../../common/api/profile';
 import {countDaysBetween, type Day} from '../../../common/day';
 import {roundAmount} from '../../../common/roundAmount';
 import {isInvitation} from '../../domain/challenges/schedule';
@@ -12,7 +13,7 @@ import {formatAmountWithUnit, formatCount} from '../../utils/formatNumber';
 import {formatUserNames} from '../../utils/formatUserNames';
 
 const ORDINAL_SUFFIXES = ['st', 'nd', 'rd'];
-const MAX_NAMED_LEADER_COUNT = 2;
+const MAX_NAME_COUNT = 2;
 
 /** Formats a `rank` from 1 to 10. */
 export function formatRank(rank: number): string {
@@ -23,50 +24,84 @@ export function getStandingName({isViewer, displayName}: Standing): string {
   return isViewer ? 'You' : displayName;
 }
 
-export function describeWinners(
+function getFirstName({displayName}: UserSummary): string {
+  return displayName.trim().split(/\s/)[0] ?? displayName;
+}
+
+/** Names `users` by first name, unless another participant has the same one. */
+export function formatShortNames(
   {participants}: Challenge,
+  users: UserSummary[],
+  viewerId: string | null,
+): string {
+  const shortenedUsers = users.map(user => {
+    const firstName = getFirstName(user);
+    const isAmbiguous = participants.some(
+      other =>
+        other.userId !== user.userId && getFirstName(other) === firstName,
+    );
+    return isAmbiguous ? user : {...user, displayName: firstName};
+  });
+  return formatUserNames(shortenedUsers, viewerId);
+}
+
+export function describeWinners(
+  challenge: Challenge,
   winnerIds: string[],
   viewerId: string | null,
 ): string {
-  const winners = participants.filter(({userId}) => winnerIds.includes(userId));
+  const winners = challenge.participants.filter(({userId}) =>
+    winnerIds.includes(userId),
+  );
   if (winners.length === 0) {
     return 'The winner has left';
   }
   const verb = winners.length > 1 ? 'tied' : 'won';
-  return `${formatUserNames(winners, viewerId)} ${verb}`;
+  return `${formatShortNames(challenge, winners, viewerId)} ${verb}`;
 }
 
-function describeInvitations(challenge: Challenge): string {
+function describeInvitations(
+  challenge: Challenge,
+  viewerId: string | null,
+): string {
   const {participants, creatorId} = challenge;
   if (isInvitation(challenge)) {
     const creator = participants.find(({userId}) => userId === creatorId);
-    return creator ? `${creator.displayName} challenged you` : 'You’re invited';
+    return creator
+      ? `${formatShortNames(challenge, [creator], viewerId)} challenged you`
+      : 'You’re invited';
   }
   const invitees = participants.filter(({status}) => status === 'invited');
-  if (invitees.length > 1) {
-    return `Waiting for ${invitees.length} people`;
+  if (invitees.length === 0) {
+    return 'Everyone’s in';
   }
-  return invitees[0]
-    ? `Waiting for ${invitees[0].displayName}`
-    : 'Everyone’s in';
+  return invitees.length > MAX_NAME_COUNT
+    ? `Waiting for ${invitees.length} people`
+    : `Waiting for ${formatShortNames(challenge, invitees, viewerId)}`;
 }
 
 function describeLead(challenge: Challenge, viewerId: string | null): string {
   const standings = listStandings(challenge, viewerId);
-  const [first, second] = standings;
-  if (!first || !second || first.total === 0) {
+  const headToHead = findHeadToHead(challenge, viewerId);
+  if (!headToHead || standings.every(({total}) => total === 0)) {
     return 'No scores yet';
   }
   const leaders = standings.filter(({rank}) => rank === 1);
-  if (leaders.length > MAX_NAMED_LEADER_COUNT) {
+  if (leaders.length > MAX_NAME_COUNT) {
     return `${leaders.length} people share the lead`;
   }
+  const leaderNames = formatShortNames(challenge, leaders, viewerId);
   if (leaders.length > 1) {
-    return `${formatUserNames(leaders, viewerId)} are tied`;
+    return `${leaderNames} are tied`;
   }
-  const margin = roundAmount(first.total - second.total);
-  const subject = first.isViewer ? 'You lead' : `${first.displayName} leads`;
-  return `${subject} by ${formatAmountWithUnit(margin, challenge.unit)}`;
+  const {viewer, opponent} = headToHead;
+  const margin = formatAmountWithUnit(
+    roundAmount(Math.abs(viewer.total - opponent.total)),
+    challenge.unit,
+  );
+  return viewer.rank === 1
+    ? `You lead by ${margin}`
+    : `${leaderNames} leads you by ${margin}`;
 }
 
 /** Returns, for example, `Waiting for Ben`, `You lead by 10 reps` or `Ben won`. */
@@ -76,7 +111,7 @@ export function describeStatus(
 ): string {
   switch (challenge.status) {
     case 'pending':
-      return describeInvitations(challenge);
+      return describeInvitations(challenge, viewerId);
     case 'active':
       return describeLead(challenge, viewerId);
     case 'finished':
@@ -86,7 +121,7 @@ export function describeStatus(
   }
 }
 
-/** Returns whether the status is good news: the viewer leads, or is among the winners. */
+/** Returns whether the viewer leads alone, or is among the winners. */
 export function isViewerAhead(
   challenge: Challenge,
   viewerId: string | null,
