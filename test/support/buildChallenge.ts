@@ -4,7 +4,6 @@ export function buildParticipant(displayName, total = 0, overrides = {}) {
     userId: displayName.toLowerCase(),
     displayName,
     status: 'accepted',
-    today: '2027-01-05',
     dailyAmounts: [total, 0, 0],
     total,
     seasonWinCount: 0,
@@ -34,7 +33,6 @@ export function buildChallenge(overrides = {}) {
     participants: [buildParticipant('Maya', 30), buildParticipant('Ben', 20)],
     results: [],
     ringId: 'pushups',
-    openSeasons: [],
     ...overrides,
   };
 }

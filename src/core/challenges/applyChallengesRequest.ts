@@ -1,3 +1,4 @@
+import {sumAmounts} from '../../../common/api/challengeRules';
 import type {
   Challenge,
   ChallengeParticipant,
@@ -5,7 +6,6 @@ import type {
 import type {UserSummary} from '../../../common/api/profile';
 import {getSeason} from '../../../common/api/seasons';
 import {listDays, type Day} from '../../../common/day';
-import {roundAmount} from '../../../common/roundAmount';
 import {advanceToDay} from '../../domain/challenges/schedule';
 import {
   acceptChallengeRequest,
@@ -32,7 +32,7 @@ interface ViewerContext {
 
 function buildPendingChallenge(
   {friendIds, startDay: firstStartDay, ...fields}: NewChallenge,
-  {viewer, friends, today}: ViewerContext,
+  {viewer, friends}: ViewerContext,
 ): Challenge {
   const {days, recurring} = fields;
   const invitees = friends.filter(({userId}) => friendIds.includes(userId));
@@ -45,12 +45,10 @@ function buildPendingChallenge(
     status: 'pending',
     winnerIds: [],
     results: [],
-    openSeasons: [],
     participants: [viewer, ...invitees].map(({userId, displayName}) => ({
       userId,
       displayName,
       status: userId === viewer.userId ? 'accepted' : 'invited',
-      today,
       dailyAmounts: new Array<number>(days).fill(0),
       total: 0,
       seasonWinCount: 0,
@@ -85,8 +83,7 @@ function applyScores(
       (day, index) =>
         amountsByDay.get(day) ?? participant.dailyAmounts[index] ?? 0,
     );
-    const total = dailyAmounts.reduce((sum, amount) => sum + amount, 0);
-    return {dailyAmounts, total: roundAmount(total)};
+    return {dailyAmounts, total: sumAmounts(dailyAmounts)};
   });
 }
 

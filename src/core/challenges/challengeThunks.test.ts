@@ -141,6 +141,7 @@ describe('offline across a season boundary', () => {
   });
 
   it('delivers the new season’s score after the earlier season has closed', async () => {
+    await server.runJobs();
     await moveAllToDay(server, [ben], '2027-01-10');
 
     ben.services.network.setOnline(true);

@@ -1,9 +1,7 @@
 import {array, number, object, string, type Schema} from 'yup';
-import {
-  MAX_START_DAY_OFFSET,
-  type Challenge,
-} from '../../../common/api/challenges';
-import {addDays, type Day, type DayRange} from '../../../common/day';
+import {getStartDayBounds} from '../../../common/api/challengeRules';
+import type {Challenge} from '../../../common/api/challenges';
+import type {Day} from '../../../common/day';
 import {
   MAX_CHALLENGE_DAY_COUNT,
   MAX_CHALLENGE_PARTICIPANT_COUNT,
@@ -32,13 +30,6 @@ export const MAX_INVITEE_COUNT = MAX_CHALLENGE_PARTICIPANT_COUNT - 1;
 const DEFAULT_DAY_COUNT = 7;
 const RING_ERROR_MESSAGE = 'Choose a ring.';
 const LENGTH_ERROR_MESSAGE = `Choose 1 to ${MAX_CHALLENGE_DAY_COUNT} days.`;
-
-export function getStartDayBounds(today: Day): DayRange {
-  return {
-    startDay: addDays(today, 1),
-    endDay: addDays(today, MAX_START_DAY_OFFSET),
-  };
-}
 
 export function createChallengeFormSchema({
   rings,

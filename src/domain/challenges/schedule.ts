@@ -1,18 +1,15 @@
+import {hasEnoughAcceptances} from '../../../common/api/challengeRules';
 import type {Challenge, Season} from '../../../common/api/challenges';
-import {getSeason, getSeasonNumber} from '../../../common/api/seasons';
+import {
+  getLatestSeasonNumber,
+  getSeason,
+  getSeasonNumber,
+} from '../../../common/api/seasons';
 import {addDays, type Day} from '../../../common/day';
 import type {LocalTime} from '../localTime';
 
 /** The server accepts late scores for at least this many days after a participant's `endDay`. */
 const LATE_SCORE_DAY_COUNT = 2;
-
-/** Returns a number below 1 before the first season. */
-function getLatestSeasonNumber(challenge: Challenge, today: Day): number {
-  return Math.min(
-    getSeasonNumber(challenge, today),
-    challenge.lastSeason ?? Infinity,
-  );
-}
 
 export function isInvitation({ringId}: Challenge): boolean {
   return ringId === null;
@@ -34,10 +31,7 @@ export function hasRemainingDays(challenge: Challenge, today: Day): boolean {
   );
 }
 
-/**
- * Returns the seasons that have begun and still accept scores, oldest first.
- * `challenge.openSeasons` holds only for the time of the response.
- */
+/** Returns the seasons that have begun and still accept scores, oldest first. */
 export function listOpenSeasons(
   challenge: Challenge,
   now: Pick<LocalTime, 'at' | 'day'>,
@@ -62,12 +56,10 @@ export function listOpenSeasons(
 export function advanceToDay(challenge: Challenge, today: Day): Challenge {
   const {participants, days} = challenge;
   const seasonNumber = getLatestSeasonNumber(challenge, today);
-  const hasOpponent =
-    participants.filter(({status}) => status === 'accepted').length > 1;
   if (
     hasEnded(challenge) ||
     isInvitation(challenge) ||
-    !hasOpponent ||
+    !hasEnoughAcceptances(participants) ||
     seasonNumber < challenge.season
   ) {
     return challenge;

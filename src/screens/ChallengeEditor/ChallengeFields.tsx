@@ -1,5 +1,6 @@
 import type {FormikProps} from 'formik';
 import type {ReactElement} from 'react';
+import {getStartDayBounds} from '../../../common/api/challengeRules';
 import type {UserSummary} from '../../../common/api/profile';
 import {addDays, type Day} from '../../../common/day';
 import {Card} from '../../components/Card';
@@ -10,7 +11,6 @@ import {ListRow} from '../../components/ListRow';
 import {Separator} from '../../components/Separator';
 import {ToggleRow} from '../../components/ToggleRow';
 import {
-  getStartDayBounds,
   MAX_INVITEE_COUNT,
   type ChallengeFormValues,
 } from '../../domain/challenges/challengeForm';
