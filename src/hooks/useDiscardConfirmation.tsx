@@ -1,14 +1,15 @@
 import {
+  useIsFocused,
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {ConfirmDialog} from '../components/ConfirmDialog';
 import {useAppNavigation} from './routes';
 
 interface DiscardConfirmation {
   discardDialog: ReactElement;
-  /** Goes back without asking, for use after a save. */
+  /** Goes back without asking, as soon as the screen has focus. */
   closeScreen: () => void;
 }
 
@@ -21,6 +22,8 @@ export function useDiscardConfirmation(
     null,
   );
   const [isClosing, setIsClosing] = useState(false);
+  const isFocused = useIsFocused();
+  const closeScreen = useCallback(() => setIsClosing(true), []);
 
   usePreventRemove(hasChanges && !isClosing, ({data}) =>
     setBlockedAction(data.action),
@@ -28,13 +31,13 @@ export function useDiscardConfirmation(
 
   // Runs after the render that has lifted the prevention.
   useEffect(() => {
-    if (isClosing) {
+    if (isClosing && isFocused) {
       navigation.goBack();
     }
-  }, [isClosing, navigation]);
+  }, [isClosing, isFocused, navigation]);
 
   return {
-    closeScreen: () => setIsClosing(true),
+    closeScreen,
     discardDialog: (
       <ConfirmDialog
         visible={blockedAction !== null}

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestServices} from '../../../test/support/createTestServices';
-import {renderApp} from '../../../test/support/renderApp';
+import {renderApp, runInApp} from '../../../test/support/renderApp';
 import {seedCounter} from '../../../test/support/seedRings';
 import {
   enterText,
@@ -8,6 +8,7 @@ import {
   pressControl,
 } from '../../../test/support/userActions';
 import {selectAllRings} from '../../core/rings/ringSelectors';
+import {deleteRing} from '../../core/rings/ringThunks';
 
 describe('a new ring', () => {
   beforeEach(async () => {
@@ -76,6 +77,14 @@ describe('a saved ring', () => {
     expect(selectAllRings(app.getState())[0].activeDays).toEqual([
       1, 2, 3, 4, 5, 6,
     ]);
+  });
+
+  it('closes its editor when it is deleted elsewhere', async () => {
+    await enterText('Name', 'Press-ups');
+
+    await runInApp(() => app.dispatch(deleteRing('pushups')));
+
+    expect(screen.queryByText('Edit ring')).not.toBeOnTheScreen();
   });
 
   it('is deleted after confirmation', async () => {

@@ -1,6 +1,6 @@
 import {useFormik} from 'formik';
 import {nanoid} from 'nanoid';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {lazy} from 'yup';
 import {Button} from '../../components/Button';
@@ -67,6 +67,14 @@ export function RingEditorContainer({
     onSubmit: saveValues,
   });
   const {discardDialog, closeScreen} = useDiscardConfirmation(form.dirty);
+
+  // Another tab, or a restore, can delete the ring while this screen is open.
+  const isDeleted = !isNew && ring === undefined;
+  useEffect(() => {
+    if (isDeleted) {
+      closeScreen();
+    }
+  }, [isDeleted, closeScreen]);
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();

@@ -22,7 +22,7 @@ import {formatBreakLength} from './formatBreak';
 
 interface BreakFormProps {
   rings: Ring[];
-  /** `null` selects all rings. */
+  /** `null`, or an id that is not in `rings`, selects all rings. */
   initialRingId: string | null;
   today: Day;
   onSubmit: (newBreak: Break) => Promise<void>;
@@ -49,12 +49,15 @@ export function BreakForm({
   } = useFormik({
     initialValues: {ringId: initialRingId, startDay: today, endDay: today},
     validate: range => validateBreakRange(range, today),
-    onSubmit: ({ringId, startDay, endDay}) =>
-      onSubmit({
-        ringIds: ringId === null ? rings.map(ring => ring.id) : [ringId],
+    onSubmit: ({ringId, startDay, endDay}) => {
+      const selectedRing = rings.find(ring => ring.id === ringId);
+      const selectedRings = selectedRing ? [selectedRing] : rings;
+      return onSubmit({
+        ringIds: selectedRings.map(ring => ring.id),
         startDay,
         endDay,
-      }),
+      });
+    },
   });
 
   function setStartDay(startDay: Day): void {

@@ -44,7 +44,7 @@ export function BreakRingsField({
           <ListRow
             icon="apps"
             title={ALL_RINGS_LABEL}
-            checked={ringId === null}
+            checked={selectedRing === undefined}
             onPress={() => selectRing(null)}
           />
           {rings.map(ring => (

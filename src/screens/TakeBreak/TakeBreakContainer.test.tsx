@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderApp} from '../../../test/support/renderApp';
+import {renderApp, runInApp} from '../../../test/support/renderApp';
 import {seedDayValues} from '../../../test/support/seedRings';
 import {
   enterText,
@@ -8,6 +8,7 @@ import {
 } from '../../../test/support/userActions';
 import {markRestDays} from '../../core/rings/historyThunks';
 import {selectRingProgress} from '../../core/rings/ringSelectors';
+import {deleteRing} from '../../core/rings/ringThunks';
 
 let app;
 
@@ -69,6 +70,15 @@ describe('taking a break', () => {
     await submitRange('2027-01-09', '2027-01-09');
 
     expect(getProgress('pushups').upcomingRestDays).toEqual(['2027-01-09']);
+    expect(getProgress('water').upcomingRestDays).toEqual(['2027-01-09']);
+  });
+
+  it('falls back to all rings when the selected ring is deleted', async () => {
+    await openTakeBreak();
+    await runInApp(() => app.dispatch(deleteRing('pushups')));
+
+    await submitRange('2027-01-09', '2027-01-09');
+
     expect(getProgress('water').upcomingRestDays).toEqual(['2027-01-09']);
   });
 
