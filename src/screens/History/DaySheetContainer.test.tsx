@@ -122,3 +122,25 @@ describe('editing a day of a health ring', () => {
     expect(screen.queryByLabelText('Total for the day')).not.toBeOnTheScreen();
   });
 });
+
+describe('a sheet that is open when the month ends', () => {
+  beforeEach(async () => {
+    const {moveToDay} = await renderApp({rings: [{}], day: '2027-01-31'});
+    await openTab('History');
+    await pressButton('Today, Sunday, January 31');
+    await enterText('Total for the day', '45');
+    await moveToDay('2027-02-01', '00:00');
+  });
+
+  it('keeps the typed value', () => {
+    expect(screen.getByLabelText('Total for the day')).toHaveDisplayValue('45');
+  });
+
+  it('closes onto the new month', async () => {
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('heading', {name: 'February 2027'}),
+    ).toBeOnTheScreen();
+  });
+});

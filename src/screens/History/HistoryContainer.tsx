@@ -5,7 +5,6 @@ import {Screen} from '../../components/Screen';
 import {exportHistory} from '../../core/export/exportThunks';
 import {selectHistoryRings} from '../../core/history/historySelectors';
 import {selectToday} from '../../core/rings/ringSelectors';
-import {getMonthStart} from '../../domain/historyPeriod';
 import {useAppNavigation} from '../../hooks/routes';
 import type {RouteProps} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
@@ -46,8 +45,7 @@ export function HistoryContainer({route}: RouteProps<'History'>): ReactElement {
         selectedRingId={ring.id}
         onSelect={ringId => navigation.setParams({ringId})}
       />
-      {/* The key returns the calendar to the current month when a new one begins. */}
-      <PeriodContainer key={getMonthStart(today)} ring={ring} today={today} />
+      <PeriodContainer ring={ring} today={today} />
       <RecentDaysContainer ring={ring} />
       <HistoryActionsCard
         onOpenRing={() => navigation.navigate('RingDetail', {ringId: ring.id})}

@@ -12,7 +12,7 @@ import {requirePro} from '../../core/pro/proThunks';
 import {selectRingProgress} from '../../core/rings/ringSelectors';
 import {selectIsPro} from '../../core/settings/settingsSlice';
 import type {HeatMapDay} from '../../domain/heatMap';
-import {getPeriod} from '../../domain/historyPeriod';
+import {getMonthStart, getPeriod} from '../../domain/historyPeriod';
 import type {PeriodKind} from '../../domain/historyPeriod';
 import type {Ring} from '../../domain/ring';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
@@ -49,6 +49,13 @@ export function PeriodContainer({
   const [periodKind, setPeriodKind] = useState<PeriodKind>('month');
   const [selectedDay, setSelectedDay] = useState(today);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  // Moves to a new month when it begins, but not under an open sheet and its draft.
+  const [monthStartDay, setMonthStartDay] = useState(getMonthStart(today));
+  if (monthStartDay !== getMonthStart(today) && !isSheetVisible) {
+    setMonthStartDay(getMonthStart(today));
+    setSelectedDay(today);
+  }
 
   const result = useRingQuery(
     useCallback(
