@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {createTestServices} from '../../../test/support/createTestServices';
 import {renderApp, runInApp} from '../../../test/support/renderApp';
 import {seedCounter} from '../../../test/support/seedRings';
@@ -24,6 +25,15 @@ describe('a new ring', () => {
     expect(
       await screen.findByText('Enter a number greater than 0.'),
     ).toBeVisible();
+  });
+
+  it('focuses the first invalid field', async () => {
+    await enterText('Name', 'Plank');
+
+    await pressButton('Save');
+
+    const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+    expect(focusedInput.props.accessibilityLabel).toBe('Daily goal');
   });
 
   it('keeps the draft after a refused save', async () => {

@@ -78,11 +78,12 @@ export function RingEditorContainer({
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
-    // The invalid field may be scrolled out of view.
-    if (Object.keys(await form.validateForm()).length > 0) {
-      dispatch(
-        toastShown({kind: 'error', message: 'Check the fields marked in red.'}),
-      );
+    // An invalid field may be scrolled out of view.
+    const errors = await form.validateForm();
+    focusInvalidTextField(form, errors);
+    const choiceError = errors.activeDays ?? errors.clusterId;
+    if (choiceError !== undefined) {
+      dispatch(toastShown({kind: 'error', message: String(choiceError)}));
     }
     await form.submitForm();
   }
