@@ -21,6 +21,14 @@ function countRings() {
   return selectAllRings(app.getState()).length;
 }
 
+it('says that a sixth ring needs Pro before the form is filled in', async () => {
+  await renderApp({rings: FIVE_RINGS});
+
+  await pressButton('Add ring');
+
+  expect(screen.getByText(/You’ve used your 5 free rings/)).toBeOnTheScreen();
+});
+
 describe('a free user who saves a sixth ring', () => {
   beforeEach(async () => {
     app = await renderApp({rings: FIVE_RINGS});

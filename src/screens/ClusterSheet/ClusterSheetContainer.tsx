@@ -2,16 +2,21 @@ import {useFormik} from 'formik';
 import {nanoid} from 'nanoid';
 import type {ReactElement} from 'react';
 import {object} from 'yup';
+import {FREE_CLUSTER_LIMIT} from '../../../common/limits';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {FormField} from '../../components/FormField';
+import {Notice} from '../../components/Notice';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TextField} from '../../components/TextField';
 import {requireClusterCapacity} from '../../core/pro/proThunks';
 import {createCluster, renameCluster} from '../../core/rings/clusterThunks';
+import {selectIsPro} from '../../core/settings/settingsSlice';
 import type {Cluster, ClusterKind} from '../../domain/ring';
 import {nameSchema} from '../../domain/ringForm';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {formatCount} from '../../utils/formatNumber';
 
 interface ClusterSheetContainerProps {
   visible: boolean;
@@ -33,6 +38,8 @@ const KIND_HINTS: Record<ClusterKind, string> = {
   session: 'Scores, life totals or sets that you reset yourself.',
 };
 
+const FREE_LIMIT_MESSAGE = `You get ${formatCount(FREE_CLUSTER_LIMIT, 'cluster')} for free. Adding more needs Circlet Pro.`;
+
 const validationSchema = object({name: nameSchema});
 
 export function ClusterSheetContainer({
@@ -42,6 +49,7 @@ export function ClusterSheetContainer({
   onClose,
 }: ClusterSheetContainerProps): ReactElement {
   const dispatch = useAppDispatch();
+  const isPro = useAppSelector(selectIsPro);
 
   async function saveCluster({
     name,
@@ -77,6 +85,9 @@ export function ClusterSheetContainer({
       visible={visible}
       title={cluster ? 'Rename cluster' : 'New cluster'}
       onClose={onClose}>
+      {!cluster && !isPro && (
+        <Notice icon="sparkles" message={FREE_LIMIT_MESSAGE} />
+      )}
       <TextField
         label="Cluster name"
         placeholder="Morning routine"

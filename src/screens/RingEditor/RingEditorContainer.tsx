@@ -3,9 +3,12 @@ import {nanoid} from 'nanoid';
 import {useEffect, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {lazy} from 'yup';
+import {FREE_RING_LIMIT} from '../../../common/limits';
 import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {requestHealthAccess} from '../../core/health/healthThunks';
+import {selectRingCapacity} from '../../core/pro/proSelectors';
 import {requireRingCapacity} from '../../core/pro/proThunks';
 import {selectClusters, selectRing} from '../../core/rings/ringSelectors';
 import {createRing, updateRing} from '../../core/rings/ringThunks';
@@ -36,6 +39,7 @@ export function RingEditorContainer({
   const [ringId] = useState(() => route.params?.ringId ?? nanoid());
   const ring = useAppSelector(state => selectRing(state, ringId));
   const clusters = useAppSelector(selectClusters);
+  const ringCapacity = useAppSelector(selectRingCapacity);
   const initialValues = useInitialFormValues(ring, route.params?.clusterId);
 
   async function saveNewRing(fields: RingFields): Promise<boolean> {
@@ -103,6 +107,12 @@ export function RingEditorContainer({
           onPress={submitForm}
         />
       }>
+      {isNew && !ring && ringCapacity === 0 && (
+        <Notice
+          icon="sparkles"
+          message={`You’ve used your ${FREE_RING_LIMIT} free ${noun}s. Saving another needs Circlet Pro.`}
+        />
+      )}
       <RingForm form={form} clusters={clusters} isNew={isNew} />
       {!isNew && ring && (
         <RingRemovalContainer ring={ring} onRemoved={closeScreen} />
