@@ -77,6 +77,9 @@ export function AmountSheet({
         value={values.text}
         onChangeText={text => resetForm({values: {text}})}
         keyboardType="decimal-pad"
+        // Adds a Done button above the decimal pad, which has no return key.
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
         autoFocus={autoFocus}
         selectTextOnFocus
       />

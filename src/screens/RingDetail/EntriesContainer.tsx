@@ -11,6 +11,8 @@ import type {Ring} from '../../domain/ring';
 import type {RingProgress} from '../../domain/ringProgress';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useHapticDispatch} from '../../hooks/useHapticDispatch';
+import {formatAmount} from '../../utils/formatNumber';
+import {ExactAmountSheet} from '../Rings/ExactAmountSheet';
 import {EntryRow} from './EntryRow';
 
 interface EntriesContainerProps {
@@ -28,12 +30,12 @@ export function EntriesContainer({
   const dispatchWithHaptic = useHapticDispatch();
   const timeZone = useAppSelector(state => selectLocalTime(state).timeZone);
   const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <Card title="Today’s entries">
       {todayEntries.length === 0 ? (
         <AppText color="secondaryText">
-          Nothing logged yet. Tap + to log a step, or hold it to enter an exact
-          amount.
+          Nothing logged yet. Each tap of + adds {formatAmount(ring.step)}.
         </AppText>
       ) : (
         <RowGroup>
@@ -52,11 +54,23 @@ export function EntriesContainer({
       {todayEntries.length > maxRowCount && (
         <Button
           label="Show earlier entries"
-          variant="secondary"
+          variant="plain"
           size="small"
           onPress={() => setMaxRowCount(maxRowCount + ROW_COUNT_INCREMENT)}
         />
       )}
+      <Button
+        label="Add an exact amount"
+        icon="keypad"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ExactAmountSheet
+        visible={isSheetVisible}
+        ring={ring}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Card>
   );
 }

@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
+import {AppText} from '../../components/AppText';
 import {RowGroup} from '../../components/RowGroup';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {refreshHealthRings} from '../../core/health/healthThunks';
@@ -9,6 +11,7 @@ import {
 } from '../../core/rings/ringSelectors';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {SPACING} from '../../theme/metrics';
 import {ClusterDiscCard} from './ClusterDiscCard';
 import type {ClusterPageProps} from './ClusterPageProps';
 import {RingRowContainer} from './RingRowContainer';
@@ -39,7 +42,20 @@ export function DailyPageContainer({
             <RingRowContainer key={ring.id} ring={ring} />
           ))}
         </RowGroup>
+        {rings.some(ring => ring.source === 'manual') && (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            style={styles.hint}>
+            Hold + to add an exact amount.
+          </AppText>
+        )}
       </ClusterDiscCard>
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: {marginBottom: SPACING.sm},
+});

@@ -1,11 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {AmountSheet} from '../../components/AmountSheet';
 import {IconButton} from '../../components/IconButton';
 import {logAmount} from '../../core/rings/logThunks';
 import type {Ring} from '../../domain/ring';
 import {useHapticDispatch} from '../../hooks/useHapticDispatch';
-import {useServices} from '../../hooks/useServices';
 import {formatAmount} from '../../utils/formatNumber';
+import {ExactAmountSheet} from './ExactAmountSheet';
 
 interface LogButtonsContainerProps {
   ring: Ring;
@@ -21,15 +20,8 @@ export function LogButtonsContainer({
   children,
 }: LogButtonsContainerProps): ReactElement {
   const dispatchWithHaptic = useHapticDispatch();
-  const {decimalSeparator} = useServices();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const stepText = formatAmount(ring.step);
-
-  async function logExactAmount(amount: number): Promise<void> {
-    if (await dispatchWithHaptic(logAmount(ring.id, amount))) {
-      setIsSheetVisible(false);
-    }
-  }
 
   return (
     <>
@@ -52,13 +44,9 @@ export function LogButtonsContainer({
         onLongPress={() => setIsSheetVisible(true)}
         onPress={() => dispatchWithHaptic(logAmount(ring.id, ring.step))}
       />
-      <AmountSheet
+      <ExactAmountSheet
         visible={isSheetVisible}
-        title={`Add to ${ring.name}`}
-        submitLabel="Add"
-        unit={ring.unit}
-        decimalSeparator={decimalSeparator}
-        onSubmit={logExactAmount}
+        ring={ring}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {renderApp} from '../../../test/support/renderApp';
+import {renderApp, runInApp} from '../../../test/support/renderApp';
 import {seedCounter} from '../../../test/support/seedRings';
 import {
   enterText,
@@ -18,6 +18,19 @@ it('logs an exact amount after a long press of +', async () => {
   await pressButton('Add');
 
   expect(await screen.findByText('12.5/50')).toBeVisible();
+});
+
+it('logs an exact amount from Ring Detail with the Done key', async () => {
+  await renderApp({rings: [{}]});
+  await pressButton('Pushups');
+  await pressButton('Add an exact amount');
+  await enterText('Amount', '12.5');
+
+  await runInApp(() =>
+    fireEvent(screen.getByLabelText('Amount'), 'submitEditing'),
+  );
+
+  expect(await screen.findByText('+12.5 reps')).toBeOnTheScreen();
 });
 
 it('plays a haptic for a log', async () => {
