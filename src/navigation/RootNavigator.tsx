@@ -18,6 +18,15 @@ import {WhatsNewContainer} from '../screens/WhatsNew/WhatsNewContainer';
 import {TabNavigator} from './TabNavigator';
 import {useDeepLinks} from './useDeepLinks';
 
+const YOUR_DATA_STATE: InitialState = {
+  routes: [
+    {
+      name: 'SettingsTab',
+      state: {routes: [{name: 'Settings'}, {name: 'YourData'}]},
+    },
+  ],
+};
+
 function buildRingEditorState(clusterId: string): InitialState {
   const routes = [{name: 'Rings'}, {name: 'RingEditor', params: {clusterId}}];
   return {routes: [{name: 'RingsTab', state: {routes}}]};
@@ -37,6 +46,7 @@ export function RootNavigator(): ReactElement {
         onClusterCreated={clusterId =>
           setInitialState(buildRingEditorState(clusterId))
         }
+        onRestoreRequested={() => setInitialState(YOUR_DATA_STATE)}
       />
     );
   }

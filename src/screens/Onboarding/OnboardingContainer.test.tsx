@@ -28,6 +28,24 @@ it('moves to the next panel on Continue', async () => {
   expect(screen.getByText('Log from anywhere')).toBeOnTheScreen();
 });
 
+describe('Restore or import', () => {
+  it('opens Your data', async () => {
+    await renderPanel(0);
+
+    await pressButton('Restore or import');
+
+    expect(await screen.findByText('Restore from a backup')).toBeOnTheScreen();
+  });
+
+  it('creates no cluster', async () => {
+    const {getState} = await renderPanel(0);
+
+    await pressButton('Restore or import');
+
+    expect(selectClusters(getState())).toEqual([]);
+  });
+});
+
 describe('permissions', () => {
   it('requests none unless the user asks', async () => {
     const {services} = await renderPanel(2);

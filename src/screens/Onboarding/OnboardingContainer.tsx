@@ -9,13 +9,15 @@ import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {OnboardingView} from './OnboardingView';
 import {PermissionRowsContainer} from './PermissionRowsContainer';
 
+/** Each callback runs just before onboarding is marked complete. */
 interface OnboardingContainerProps {
-  /** Called just before onboarding is marked complete. */
   onClusterCreated: (clusterId: string) => void;
+  onRestoreRequested: () => void;
 }
 
 export function OnboardingContainer({
   onClusterCreated,
+  onRestoreRequested,
 }: OnboardingContainerProps): ReactElement {
   const dispatch = useAppDispatch();
   const [isCreating, setIsCreating] = useState(false);
@@ -30,11 +32,17 @@ export function OnboardingContainer({
     }
   }
 
+  function finishWithRestore(): void {
+    onRestoreRequested();
+    dispatch(completeOnboarding());
+  }
+
   return (
     <OnboardingView
       permissionRows={<PermissionRowsContainer />}
       isCreating={isCreating}
       onCreateCluster={finishWithCluster}
+      onRestore={finishWithRestore}
       onSkip={() => dispatch(completeOnboarding())}
     />
   );

@@ -20,6 +20,7 @@ interface OnboardingViewProps {
   permissionRows: ReactNode;
   isCreating: boolean;
   onCreateCluster: (kind: ClusterKind) => void;
+  onRestore: () => void;
   onSkip: () => void;
 }
 
@@ -29,6 +30,7 @@ export function OnboardingView({
   permissionRows,
   isCreating,
   onCreateCluster,
+  onRestore,
   onSkip,
 }: OnboardingViewProps): ReactElement {
   const {Pager} = useNativeViews();
@@ -53,8 +55,15 @@ export function OnboardingView({
           key="rings"
           illustration={<RingsIllustration />}
           title="A ring for anything"
-          message="Water, pushups, pages. Set a daily goal, tap to log, and close your rings to build a streak, on your own or with friends."
-        />
+          message="Water, pushups, pages. Set a daily goal, tap to log, and close your rings to build a streak, on your own or with friends.">
+          <Button
+            label="Restore or import"
+            variant="plain"
+            size="small"
+            onPress={onRestore}
+            style={styles.restoreButton}
+          />
+        </OnboardingPanel>
         <OnboardingPanel
           key="devices"
           illustration={<DevicesIllustration />}
@@ -116,6 +125,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
+  restoreButton: {marginBottom: -SPACING.md},
   footer: {
     gap: SPACING.lg,
     paddingTop: SPACING.lg,
