@@ -22,6 +22,7 @@ export function AppModal({
   return (
     <Modal transparent visible={isPresented} onRequestClose={onClose}>
       <Animated.View
+        testID="modal"
         entering={ENTERING_ANIMATION}
         onAccessibilityEscape={onClose}
         style={styles.content}>

@@ -76,6 +76,7 @@ export function BottomSheet({
         ]}
       />
       <View
+        testID="modal"
         onAccessibilityEscape={onClose}
         style={[styles.panel, {backgroundColor: colors.card}]}>
         <View style={styles.titleRow}>

@@ -2,14 +2,19 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 import {runInApp} from './renderApp';
 
 /** Waits for an enabled control with `role` and `name`, presses it and renders the result. */
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, {name, disabled: false});
+export async function pressControl(role, name, scope = screen) {
+  const control = await scope.findByRole(role, {name, disabled: false});
   fireEvent.press(control);
   await runInApp();
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+/** Presses a control of the open sheet or dialog, whose `name` also occurs behind it. */
+export async function pressInModal(role, name) {
+  await pressControl(role, name, within(await screen.findByTestId('modal')));
 }
 
 export async function openTab(label) {

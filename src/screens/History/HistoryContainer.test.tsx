@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  pressInModal,
 } from '../../../test/support/userActions';
 import {logAmount} from '../../core/rings/logThunks';
 import {archiveRing} from '../../core/rings/ringThunks';
@@ -160,4 +161,14 @@ describe('History for a free user', () => {
       'Locked, needs Pro',
     );
   });
+});
+
+it('selects a ring from the list of all rings', async () => {
+  await renderApp({rings: [{}, {name: 'Water'}]});
+  await openTab('History');
+  await pressButton('Show all rings');
+
+  await pressInModal('radio', 'Water');
+
+  expect(await screen.findByRole('radio', {name: 'Water'})).toBeChecked();
 });

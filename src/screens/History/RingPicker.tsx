@@ -5,6 +5,8 @@ import {Chip} from '../../components/Chip';
 import type {Ring} from '../../domain/ring';
 import {useTheme} from '../../hooks/useTheme';
 import {RADII, SPACING} from '../../theme/metrics';
+import {formatRingLabel} from './formatRingLabel';
+import {RingListButton} from './RingListButton';
 
 interface RingPickerProps {
   rings: Ring[];
@@ -46,29 +48,46 @@ export function RingPicker({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}>
-        {rings.map(({id, name, colorHex, archived}) => (
+        {rings.map(ring => (
           <View
-            key={id}
-            onLayout={event => storeOffset(id, event.nativeEvent.layout.x)}>
+            key={ring.id}
+            onLayout={event =>
+              storeOffset(ring.id, event.nativeEvent.layout.x)
+            }>
             <Chip
               role="radio"
-              label={archived ? `${name} (archived)` : name}
-              colorHex={colorHex}
-              selected={id === selectedRingId}
-              onPress={() => onSelect(id)}
+              label={formatRingLabel(ring)}
+              colorHex={ring.colorHex}
+              selected={ring.id === selectedRingId}
+              onPress={() => onSelect(ring.id)}
             />
           </View>
         ))}
       </ScrollView>
+      {rings.length > 1 && (
+        <View style={[styles.listButton, {borderColor: colors.separator}]}>
+          <RingListButton
+            rings={rings}
+            selectedRingId={selectedRingId}
+            onSelect={onSelect}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    flexDirection: 'row',
     overflow: 'hidden',
     marginBottom: -SPACING.sm,
     borderRadius: RADII.pill,
   },
   chips: {gap: SPACING.sm, padding: SPACING.sm},
+  listButton: {
+    justifyContent: 'center',
+    paddingRight: SPACING.xs,
+    borderLeftWidth: 1,
+  },
 });
