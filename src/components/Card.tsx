@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useTheme} from '../hooks/useTheme';
 import {CARD_PADDING, RADII, SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
@@ -20,10 +21,11 @@ export function Card({
   children,
 }: CardProps): ReactElement {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.card, {backgroundColor: colors.card}, style]}>
       {title !== undefined && (
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, isLargeText && styles.wrapped]}>
           <AppText role="heading" variant="title" style={styles.title}>
             {title}
           </AppText>
@@ -38,5 +40,6 @@ export function Card({
 const styles = StyleSheet.create({
   card: {padding: CARD_PADDING, gap: SPACING.md, borderRadius: RADII.card},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  title: {flex: 1},
+  wrapped: {flexWrap: 'wrap', rowGap: 0},
+  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useTheme} from '../hooks/useTheme';
 import {SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
@@ -42,6 +43,8 @@ export function ListRow({
   disabled,
 }: ListRowProps): ReactElement {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const isRadio = checked !== undefined;
   const content = (
     <>
@@ -73,7 +76,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrapped]}>
       {onPress ? (
         <Touchable
           role={isRadio ? 'radio' : 'button'}
@@ -84,7 +87,7 @@ export function ListRow({
           }
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.content}>
+          style={contentStyle}>
           {content}
           {isRadio && (
             <Icon
@@ -102,7 +105,7 @@ export function ListRow({
           )}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
@@ -121,6 +124,14 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 10,
   },
+  // With large text, a trailing control that is wider than a switch moves below.
+  wrapped: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: SPACING.sm,
+  },
+  wideContent: {flexBasis: '70%'},
   titles: {flex: 1},
   value: {maxWidth: '45%'},
 });

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useTheme} from '../hooks/useTheme';
 import type {ColorPair} from '../theme/contrast';
-import {CARD_PADDING, RADII, SPACING} from '../theme/metrics';
+import {CARD_PADDING, SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 import {getButtonColors} from './buttonColors';
 
@@ -18,6 +19,9 @@ interface PairedStatisticsProps {
   /** The fill of the right half. Defaults to the accent color. */
   colorHex?: string;
 }
+
+// A full semicircle would cut into large text.
+const HALF_PILL_RADIUS = 48;
 
 function renderHalfPill(
   {label, value, caption}: Statistic,
@@ -52,32 +56,42 @@ export function PairedStatistics({
   colorHex,
 }: PairedStatisticsProps): ReactElement {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
+  const columnStyle = isLargeText ? styles.wideColumn : styles.column;
   const leftColors = getButtonColors(theme, 'neutral');
   const rightColors = getButtonColors(theme, 'primary', colorHex);
   return (
-    <View style={styles.row}>
-      {renderHalfPill(left, 'left', leftColors)}
-      {renderHalfPill(right, 'right', rightColors)}
+    <View style={[styles.row, isLargeText && styles.wrapped]}>
+      <View style={columnStyle}>
+        {renderHalfPill(left, 'left', leftColors)}
+      </View>
+      <View style={[columnStyle, styles.rightColumn]}>
+        {renderHalfPill(right, 'right', rightColors)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.md, marginHorizontal: -CARD_PADDING},
+  wrapped: {flexWrap: 'wrap'},
+  column: {flex: 1},
+  wideColumn: {width: '85%'},
+  rightColumn: {marginLeft: 'auto'},
   halfPill: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.md,
   },
   left: {
     paddingRight: 28,
-    borderTopRightRadius: RADII.pill,
-    borderBottomRightRadius: RADII.pill,
+    borderTopRightRadius: HALF_PILL_RADIUS,
+    borderBottomRightRadius: HALF_PILL_RADIUS,
   },
   right: {
     paddingLeft: 28,
-    borderTopLeftRadius: RADII.pill,
-    borderBottomLeftRadius: RADII.pill,
+    borderTopLeftRadius: HALF_PILL_RADIUS,
+    borderBottomLeftRadius: HALF_PILL_RADIUS,
   },
 });

@@ -51,7 +51,9 @@ export function SegmentedControl<Value extends string | number>({
                 variant="label"
                 color={isSelected ? 'selectionText' : 'text'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                style={styles.label}>
                 {label}
               </AppText>
               <CountBadge count={badgeCount} />
@@ -72,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  label: {flexShrink: 1},
 });

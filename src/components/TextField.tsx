@@ -55,7 +55,10 @@ export function TextField({
             {...inputProps}
           />
           {suffix ? (
-            <AppText color="secondaryText" style={styles.suffix}>
+            <AppText
+              color="secondaryText"
+              numberOfLines={1}
+              style={styles.suffix}>
               {suffix}
             </AppText>
           ) : null}
@@ -83,5 +86,5 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.bodyLarge.fontSize,
   },
-  suffix: {paddingRight: SPACING.lg},
+  suffix: {maxWidth: '50%', paddingRight: SPACING.lg},
 });

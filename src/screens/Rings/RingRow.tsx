@@ -6,6 +6,7 @@ import {Touchable} from '../../components/Touchable';
 import type {DaySummary} from '../../domain/daySummary';
 import {computeProgress, convertToPercent} from '../../domain/progress';
 import type {Ring} from '../../domain/ring';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {OPACITY, SPACING} from '../../theme/metrics';
 import {
   formatAmount,
@@ -31,6 +32,7 @@ export function RingRow({
   notice,
   onPress,
 }: RingRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const progress = computeProgress(today.value, today.goal);
   const percentText = formatPercent(convertToPercent(progress));
   const valueText = formatAmount(today.value);
@@ -47,12 +49,12 @@ export function RingRow({
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrapped]}>
         <Touchable
           accessibilityLabel={ring.name}
           aria-valuetext={spokenValue}
           onPress={onPress}
-          style={styles.summary}>
+          style={[styles.summary, isLargeText && styles.wideSummary]}>
           <NestedRings
             size={52}
             maxStrokeWidth={5}
@@ -108,6 +110,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  wrapped: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  wideSummary: {flexBasis: '100%'},
   texts: {flex: 1},
   amounts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
