@@ -27,6 +27,7 @@ import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {useServices} from '../../hooks/useServices';
 import {RingForm} from './RingForm';
 import {RingRemovalContainer} from './RingRemovalContainer';
+import {focusInvalidTextField} from './RingTextField';
 import {useInitialFormValues} from './useInitialFormValues';
 
 export function RingEditorContainer({
