@@ -1,6 +1,6 @@
 const STORE_NAME = 'files';
 
-export interface DatabaseFileStore {
+interface DatabaseFileStore {
   readBytes: () => Promise<Uint8Array | undefined>;
   storeBytes: (bytes: Uint8Array) => Promise<void>;
   deleteBytes: () => Promise<void>;

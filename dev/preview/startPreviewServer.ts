@@ -6,7 +6,7 @@ import type {IncomingMessage, ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop: () => Promise<void>;
 }

@@ -13,7 +13,6 @@ interface ChipProps {
   accessibilityLabel?: string;
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
-  disabled?: boolean;
   icon?: IconName;
   /** Shows a small ring of this color before the label. */
   colorHex?: string;
@@ -25,7 +24,6 @@ export function Chip({
   accessibilityLabel = label,
   role = 'button',
   selected = false,
-  disabled,
   icon,
   colorHex,
 }: ChipProps): ReactElement {
@@ -39,7 +37,6 @@ export function Chip({
       accessibilityLabel={accessibilityLabel}
       aria-selected={role === 'button' ? selected : undefined}
       aria-checked={role === 'button' ? undefined : selected}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, {backgroundColor, borderColor}]}>
       {colorHex !== undefined && (

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../hooks/useTheme';
 import {SPACING} from '../theme/metrics';
@@ -14,7 +14,6 @@ interface EmptyStateProps {
   message?: string;
   colorHex?: string;
   action?: {label: string; onPress: () => void};
-  children?: ReactNode;
 }
 
 /** Card content that says why there is nothing to show, and what to do next. */
@@ -24,7 +23,6 @@ export function EmptyState({
   message,
   colorHex,
   action,
-  children,
 }: EmptyStateProps): ReactElement {
   const {colors, getTintedColors} = useTheme();
   const ringColorHex = colorHex ?? colors.decoration;
@@ -52,7 +50,6 @@ export function EmptyState({
         </AppText>
       )}
       {action && <Button {...action} style={styles.action} />}
-      {children}
     </View>
   );
 }

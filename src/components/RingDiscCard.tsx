@@ -22,9 +22,8 @@ interface RingDiscCardProps {
   spokenValue: string;
   left: SideStatistic;
   right: SideStatistic;
-  /** Icon buttons in the card's top corners, beside the disc. */
-  leftAction?: ReactNode;
-  rightAction?: ReactNode;
+  /** An icon button in the card's top right corner, beside the disc. */
+  action?: ReactNode;
   cardStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -67,8 +66,7 @@ export function RingDiscCard({
   spokenValue,
   left,
   right,
-  leftAction,
-  rightAction,
+  action,
   cardStyle,
   children,
 }: RingDiscCardProps): ReactElement {
@@ -77,10 +75,7 @@ export function RingDiscCard({
   return (
     <View>
       <View style={styles.discRow}>
-        <View style={styles.side}>
-          {renderStatistic(left)}
-          {leftAction}
-        </View>
+        <View style={styles.side}>{renderStatistic(left)}</View>
         <View style={[styles.disc, {backgroundColor: colors.card}]}>
           <NestedRings
             rings={rings}
@@ -98,7 +93,7 @@ export function RingDiscCard({
         </View>
         <View style={styles.side}>
           {renderStatistic(right)}
-          {rightAction}
+          {action}
         </View>
       </View>
       <Card style={[styles.card, cardStyle]}>{children}</Card>

@@ -9,7 +9,7 @@ import {AppText} from './AppText';
 import {FormField} from './FormField';
 import type {FormFieldProps} from './FormField';
 
-type TextFieldProps = Omit<TextInputProps, 'style'> &
+type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus'> &
   Omit<FormFieldProps, 'children'> & {
     /** Text after the value, such as a unit. */
     suffix?: string;
@@ -25,7 +25,6 @@ export function TextField({
   suffix,
   accessory,
   style,
-  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -43,10 +42,7 @@ export function TextField({
             maxFontSizeMultiplier={MAX_FONT_SCALE.text}
             placeholderTextColor={colors.secondaryText}
             selectionColor={colors.accent}
-            onFocus={event => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
+            onFocus={() => setIsFocused(true)}
             onBlur={event => {
               setIsFocused(false);
               onBlur?.(event);

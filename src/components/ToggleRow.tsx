@@ -11,13 +11,11 @@ interface ToggleRowProps {
   iconColorHex?: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 export function ToggleRow({
   value,
   onValueChange,
-  disabled,
   ...rowProps
 }: ToggleRowProps): ReactElement {
   const {colors} = useTheme();
@@ -29,7 +27,6 @@ export function ToggleRow({
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          disabled={disabled}
           trackColor={{false: colors.border, true: colors.accentFill}}
           thumbColor={colors.inverseText}
           style={styles.toggle}

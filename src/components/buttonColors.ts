@@ -10,7 +10,6 @@ export type ButtonVariant =
   | 'neutral'
   | 'plain'
   | 'destructive'
-  | 'destructiveSecondary'
   | 'inverse'
   | 'translucent';
 
@@ -33,8 +32,6 @@ export function getButtonColors(
       return {backgroundColor: 'transparent', color: colors.accent};
     case 'destructive':
       return getFilledColors(colors.destructiveFill);
-    case 'destructiveSecondary':
-      return getTintedColors(colors.destructive);
     case 'inverse':
       return {backgroundColor: LIGHT_COLORS.card, color: LIGHT_COLORS.text};
     case 'translucent':

@@ -33,7 +33,7 @@ export type TabParamList = Record<
   NavigatorScreenParams<StackParamList> | undefined
 >;
 
-export type AppNavigation = CompositeNavigationProp<
+type AppNavigation = CompositeNavigationProp<
   NativeStackNavigationProp<StackParamList>,
   BottomTabNavigationProp<TabParamList>
 >;

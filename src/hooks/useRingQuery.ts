@@ -6,9 +6,9 @@ import type {Database} from '../database/Database';
 import {useAppSelector} from './useAppSelector';
 import {useServices} from './useServices';
 
-export type RingQuery<Data> = (database: Database) => Promise<Data>;
+type RingQuery<Data> = (database: Database) => Promise<Data>;
 
-export type RingQueryResult<Data> =
+type RingQueryResult<Data> =
   | {status: 'loading'}
   | {status: 'loaded'; data: Data}
   | {status: 'failed'; errorMessage: string; retry: () => void};

@@ -11,7 +11,7 @@ export interface TaskProgress extends TransferProgress {
   verb: string;
 }
 
-export interface TransferTask {
+interface TransferTask {
   isRunning: boolean;
   progress: TaskProgress | null;
   /** Why the last run failed, in the user's words. */

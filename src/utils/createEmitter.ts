@@ -1,4 +1,4 @@
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emit: (event: Event) => void;
   /** Returns the function that unsubscribes `handler`. */
   subscribe: (handler: (event: Event) => void) => () => void;

@@ -1,7 +1,6 @@
 import {
   formatDay,
   formatInstantTime,
-  formatRelativeDay,
   formatRelativeTime,
   formatTime,
   formatWeekday,
@@ -15,15 +14,6 @@ it.each([
   ['monthYear', 'January 2027'],
 ])('formats a day in the %s style as %s', (style, expected) => {
   expect(formatDay('2027-01-01', style)).toBe(expected);
-});
-
-it.each([
-  ['2026-12-31', 'Yesterday'],
-  ['2027-01-01', 'Today'],
-  ['2027-01-02', 'Tomorrow'],
-  ['2027-01-03', 'Sun, Jan 3'],
-])('formats %s relative to 2027-01-01 as %s', (day, expected) => {
-  expect(formatRelativeDay(day, '2027-01-01')).toBe(expected);
 });
 
 it.each([

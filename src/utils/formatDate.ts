@@ -1,4 +1,4 @@
-import {addDays, countDaysBetween} from '../../common/day';
+import {addDays} from '../../common/day';
 import type {Day} from '../../common/day';
 import {formatCount} from './formatNumber';
 
@@ -33,12 +33,6 @@ const WEEKDAY_FORMATS = {
   long: createDayFormat({weekday: 'long'}),
 };
 
-const RELATIVE_DAY_NAMES = new Map([
-  [-1, 'Yesterday'],
-  [0, 'Today'],
-  [1, 'Tomorrow'],
-]);
-
 // The phone's locale selects the 12-hour or the 24-hour clock.
 const timeFormat = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
@@ -51,14 +45,6 @@ export function formatDay(
   style: keyof typeof DAY_FORMATS = 'short',
 ): string {
   return DAY_FORMATS[style].format(new Date(day));
-}
-
-/** Returns `Yesterday`, `Today`, `Tomorrow` or, for example, `Fri, Jan 8`. */
-export function formatRelativeDay(day: Day, today: Day): string {
-  return (
-    RELATIVE_DAY_NAMES.get(countDaysBetween(today, day)) ??
-    formatDay(day, 'medium')
-  );
 }
 
 /** Formats a `weekday` index, where 0 is Sunday. */

@@ -1,7 +1,7 @@
 import type {UnlockedDay} from '../../domain/heatMap';
 
 /** A goal line across the bars from `startIndex` through `endIndex`. */
-export interface GoalSegment {
+interface GoalSegment {
   goal: number;
   startIndex: number;
   endIndex: number;

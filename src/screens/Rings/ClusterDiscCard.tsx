@@ -49,7 +49,7 @@ export function ClusterDiscCard({
       spokenValue={centerText}
       left={{label: 'Closed', value: String(completedCount)}}
       right={{label: 'To go', value: String(remainingCount)}}
-      rightAction={action}
+      action={action}
       cardStyle={styles.card}>
       {children}
     </RingDiscCard>
