@@ -4,6 +4,7 @@ import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useTheme} from '../hooks/useTheme';
 import {SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
+import {CheckMark} from './CheckMark';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {IconBadge} from './IconBadge';
@@ -89,13 +90,7 @@ export function ListRow({
           onPress={() => onPress()}
           style={contentStyle}>
           {content}
-          {isRadio && (
-            <Icon
-              name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-              size={26}
-              color={checked ? colors.accent : colors.secondaryText}
-            />
-          )}
+          {isRadio && <CheckMark checked={checked} />}
           {!isRadio && !trailing && !destructive && (
             <Icon
               name="chevron-forward"

@@ -1,14 +1,11 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {Card} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {signedOut} from '../../core/account/accountSlice';
 import {deleteAccount} from '../../core/account/authThunks';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
-import {SPACING} from '../../theme/metrics';
 
 export function AccountActionsCard(): ReactElement {
   const dispatch = useAppDispatch();
@@ -23,8 +20,8 @@ export function AccountActionsCard(): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
-      <RowGroup>
+    <>
+      <RowCard>
         <ListRow
           title="Sign out"
           icon="log-out"
@@ -36,7 +33,7 @@ export function AccountActionsCard(): ReactElement {
           destructive
           onPress={() => setPrompt('delete')}
         />
-      </RowGroup>
+      </RowCard>
       <ConfirmDialog
         visible={prompt === 'signOut'}
         title="Sign out?"
@@ -55,10 +52,6 @@ export function AccountActionsCard(): ReactElement {
         onConfirm={confirmDeletion}
         onCancel={() => setPrompt(null)}
       />
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {paddingVertical: SPACING.sm},
-});

@@ -7,7 +7,12 @@ import {AppText} from '../../components/AppText';
 import {BadgeMedal} from '../../components/BadgeMedal';
 import {IconButton} from '../../components/IconButton';
 import {useTheme} from '../../hooks/useTheme';
-import {RADII, SCREEN_MARGIN, SPACING} from '../../theme/metrics';
+import {
+  FLOATING_SHADOW,
+  RADII,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../theme/metrics';
 
 interface BadgeBannerProps {
   ringName: string;
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADII.card,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    boxShadow: FLOATING_SHADOW,
     pointerEvents: 'box-none',
   },
   content: {

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {TakeBreakRow} from '../TakeBreak/TakeBreakRow';
 
 interface HistoryActionsCardProps {
@@ -26,24 +25,22 @@ export function HistoryActionsCard({
   }
 
   return (
-    <Card>
-      <RowGroup>
-        <ListRow
-          icon="ribbon"
-          title="Streaks and badges"
-          subtitle="See what this ring has earned"
-          onPress={onOpenRing}
-        />
-        <TakeBreakRow onPress={onTakeBreak} />
-        <ListRow
-          icon="download"
-          title="Export CSV"
-          subtitle="Every day of every ring"
-          disabled={isExporting}
-          trailing={isExporting && <ActivityIndicator />}
-          onPress={exportCsv}
-        />
-      </RowGroup>
-    </Card>
+    <RowCard>
+      <ListRow
+        icon="ribbon"
+        title="Streaks and badges"
+        subtitle="See what this ring has earned"
+        onPress={onOpenRing}
+      />
+      <TakeBreakRow onPress={onTakeBreak} />
+      <ListRow
+        icon="download"
+        title="Export CSV"
+        subtitle="Every day of every ring"
+        disabled={isExporting}
+        trailing={isExporting && <ActivityIndicator />}
+        onPress={exportCsv}
+      />
+    </RowCard>
   );
 }

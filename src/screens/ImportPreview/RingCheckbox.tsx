@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
+import {CheckMark} from '../../components/CheckMark';
 import {NestedRings} from '../../components/NestedRings';
 import {Touchable} from '../../components/Touchable';
 import type {ImportedRing} from '../../domain/import/importTypes';
-import {useTheme} from '../../hooks/useTheme';
 import {SPACING} from '../../theme/metrics';
-import {formatDayRange} from './importItemText';
+import {formatHistoryRange} from './importItemText';
 
 interface RingCheckboxProps {
   ring: ImportedRing;
@@ -20,9 +19,8 @@ export function RingCheckbox({
   checked,
   onPress,
 }: RingCheckboxProps): ReactElement {
-  const {colors} = useTheme();
   const {name, colorHex} = ring;
-  const dayRangeText = formatDayRange(ring);
+  const dayRangeText = formatHistoryRange(ring);
   return (
     <Touchable
       role="checkbox"
@@ -42,11 +40,7 @@ export function RingCheckbox({
           {dayRangeText}
         </AppText>
       </View>
-      <Icon
-        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={28}
-        color={checked ? colors.accent : colors.secondaryText}
-      />
+      <CheckMark checked={checked} />
     </Touchable>
   );
 }

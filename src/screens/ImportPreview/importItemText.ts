@@ -1,15 +1,16 @@
 import {ALL_WEEKDAYS} from '../../../common/day';
+import {getYear} from '../../domain/historyPeriod';
 import type {ImportedRing} from '../../domain/import/importTypes';
 import {formatDay, formatWeekday} from '../../utils/formatDate';
 import {formatAmountWithUnit, formatCount} from '../../utils/formatNumber';
 import type {ImportItem} from './useImportSelection';
 
-export function formatDayRange({dayRange}: ImportedRing): string {
+export function formatHistoryRange({dayRange}: ImportedRing): string {
   if (dayRange === null) {
     return 'No history';
   }
   const days = [...new Set([dayRange.startDay, dayRange.endDay])];
-  return days.map(day => `${formatDay(day)}, ${day.slice(0, 4)}`).join(' – ');
+  return days.map(day => `${formatDay(day)}, ${getYear(day)}`).join(' – ');
 }
 
 /** Returns, for example, `Goal: 2 pages a day`, or `null` if `ring` has no goal. */

@@ -3,7 +3,7 @@ import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {Screen} from '../../components/Screen';
 import type {Ring} from '../../domain/ring';
 import type {RingProgress} from '../../domain/ringProgress';
@@ -80,27 +80,23 @@ export function DailyRingDetail({
         badges={progress.badges}
         streakLength={progress.streak.current}
       />
-      <Card>
-        <RowGroup>
-          {!archived && <ShareRingContainer ringId={ringId} />}
-          {!archived && (
-            <ProgressCardContainer ring={ring} progress={progress} />
-          )}
-          {!archived && (
-            <TakeBreakRow
-              colorHex={ring.colorHex}
-              onPress={() => navigation.navigate('TakeBreak', {ringId})}
-            />
-          )}
-          <ListRow
-            icon="calendar"
-            iconColorHex={ring.colorHex}
-            title="View history"
-            subtitle="See and edit past days"
-            onPress={openHistory}
+      <RowCard>
+        {!archived && <ShareRingContainer ringId={ringId} />}
+        {!archived && <ProgressCardContainer ring={ring} progress={progress} />}
+        {!archived && (
+          <TakeBreakRow
+            colorHex={ring.colorHex}
+            onPress={() => navigation.navigate('TakeBreak', {ringId})}
           />
-        </RowGroup>
-      </Card>
+        )}
+        <ListRow
+          icon="calendar"
+          iconColorHex={ring.colorHex}
+          title="View history"
+          subtitle="See and edit past days"
+          onPress={openHistory}
+        />
+      </RowCard>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {Card} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {selectEnteredRingIds} from '../../core/challenges/challengeSelectors';
 import type {WriteThunk} from '../../core/rings/commitWrite';
 import {archiveRing, deleteRing} from '../../core/rings/ringThunks';
@@ -38,8 +37,8 @@ export function RingRemovalContainer({
   }
 
   return (
-    <Card>
-      <RowGroup>
+    <>
+      <RowCard>
         {!ring.archived && (
           <ListRow
             icon="archive-outline"
@@ -54,7 +53,7 @@ export function RingRemovalContainer({
           destructive
           onPress={() => setVisibleDialog('delete')}
         />
-      </RowGroup>
+      </RowCard>
       <ConfirmDialog
         visible={visibleDialog === 'archive'}
         title={`Archive ${ring.name}?`}
@@ -72,6 +71,6 @@ export function RingRemovalContainer({
         onConfirm={() => removeRing(deleteRing(ring.id))}
         onCancel={() => setVisibleDialog(null)}
       />
-    </Card>
+    </>
   );
 }

@@ -3,10 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {HEALTH_METRICS, type RingSource} from '../../../common/ringSource';
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
-import {Icon} from '../../components/Icon';
+import {CheckMark} from '../../components/CheckMark';
 import {RowGroup} from '../../components/RowGroup';
 import {Touchable} from '../../components/Touchable';
-import {useTheme} from '../../hooks/useTheme';
 import {SPACING} from '../../theme/metrics';
 import {SOURCE_DETAILS, SourceLabel} from './SourceLabel';
 
@@ -28,8 +27,6 @@ export function SourceSheet({
   onSelect,
   onClose,
 }: SourceSheetProps): ReactElement {
-  const {colors} = useTheme();
-
   function renderOption(source: RingSource): ReactElement {
     const {label, needsWatch} = SOURCE_DETAILS[source];
     const isSelected = source === selectedSource;
@@ -42,11 +39,7 @@ export function SourceSheet({
         onPress={() => onSelect(source)}
         style={styles.option}>
         <SourceLabel source={source} />
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={isSelected ? colors.accent : colors.secondaryText}
-        />
+        <CheckMark checked={isSelected} />
       </Touchable>
     );
   }

@@ -8,6 +8,7 @@ import {computeProgress, convertToPercent} from '../../domain/progress';
 import type {Ring} from '../../domain/ring';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {OPACITY, SPACING} from '../../theme/metrics';
+import {describeProgress} from '../../utils/formatHistory';
 import {
   formatAmount,
   formatCount,
@@ -38,7 +39,7 @@ export function RingRow({
   const valueText = formatAmount(today.value);
   const goalText = formatAmount(today.goal);
   const spokenValue = [
-    `${valueText} of ${goalText} ${ring.unit}`.trim(),
+    describeProgress(today, ring.unit),
     percentText,
     streakLength > 0 && `${streakLength}-day streak`,
     !today.active && 'Rest day',

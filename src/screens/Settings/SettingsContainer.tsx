@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {Screen} from '../../components/Screen';
 import {selectProfile} from '../../core/account/accountSelectors';
 import {selectIsSignedIn} from '../../core/account/accountSlice';
@@ -15,7 +13,6 @@ import {useAppNavigation} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {BRAND_COLORS} from '../../theme/colors';
-import {SPACING} from '../../theme/metrics';
 import {HealthPermissionsRow} from './HealthPermissionsRow';
 import {ProCard} from './ProCard';
 import {WeeklySummaryRow} from './WeeklySummaryRow';
@@ -36,50 +33,42 @@ export function SettingsContainer(): ReactElement {
         onUpgrade={() => dispatch(requirePro('settings'))}
         onRestore={() => dispatch(restorePurchases())}
       />
-      <Card style={styles.rowCard}>
-        <RowGroup>
-          <ListRow
-            icon="person"
-            title="Account"
-            subtitle={
-              isSignedIn ? profile?.displayName : 'Sign in to add friends'
-            }
-            onPress={() => navigation.navigate('Account')}
-          />
-          <ListRow
-            icon="archive"
-            iconColorHex={BRAND_COLORS.teal}
-            title="Your data"
-            subtitle="Back up, restore or import"
-            onPress={() => navigation.navigate('YourData')}
-          />
-          <HealthPermissionsRow />
-          <WeeklySummaryRow />
-        </RowGroup>
-      </Card>
-      <Card style={styles.rowCard}>
-        <RowGroup>
-          <ListRow
-            icon="help-buoy"
-            title="Help and support"
-            onPress={() => dispatch(openWebPage('support'))}
-          />
-          <ListRow
-            icon="shield-checkmark"
-            title="Privacy policy"
-            onPress={() => dispatch(openWebPage('privacy'))}
-          />
-          <ListRow
-            icon="information-circle"
-            title="About Circlet"
-            onPress={() => navigation.navigate('About')}
-          />
-        </RowGroup>
-      </Card>
+      <RowCard>
+        <ListRow
+          icon="person"
+          title="Account"
+          subtitle={
+            isSignedIn ? profile?.displayName : 'Sign in to add friends'
+          }
+          onPress={() => navigation.navigate('Account')}
+        />
+        <ListRow
+          icon="archive"
+          iconColorHex={BRAND_COLORS.teal}
+          title="Your data"
+          subtitle="Back up, restore or import"
+          onPress={() => navigation.navigate('YourData')}
+        />
+        <HealthPermissionsRow />
+        <WeeklySummaryRow />
+      </RowCard>
+      <RowCard>
+        <ListRow
+          icon="help-buoy"
+          title="Help and support"
+          onPress={() => dispatch(openWebPage('support'))}
+        />
+        <ListRow
+          icon="shield-checkmark"
+          title="Privacy policy"
+          onPress={() => dispatch(openWebPage('privacy'))}
+        />
+        <ListRow
+          icon="information-circle"
+          title="About Circlet"
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowCard>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  rowCard: {paddingVertical: SPACING.sm},
-});

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import type {Break} from '../../domain/breaks';
 import type {Ring} from '../../domain/ring';
 import {formatDayRange} from '../../utils/formatHistory';
@@ -27,29 +26,27 @@ export function BreakListCard({
     return null;
   }
   return (
-    <Card title={title}>
-      <RowGroup>
-        {breaks.map(listedBreak => {
-          const dates = formatDayRange(listedBreak);
-          const ringNames = formatBreakRings(listedBreak.ringIds, rings);
-          return (
-            <ListRow
-              key={`${listedBreak.startDay}/${listedBreak.endDay}`}
-              title={dates}
-              subtitle={`${ringNames} · ${formatBreakLength(listedBreak)}`}
-              trailing={
-                <Button
-                  label={actionLabel}
-                  accessibilityLabel={`${actionLabel} break, ${dates}, ${ringNames}`}
-                  variant="neutral"
-                  size="small"
-                  onPress={() => onAction(listedBreak)}
-                />
-              }
-            />
-          );
-        })}
-      </RowGroup>
-    </Card>
+    <RowCard title={title}>
+      {breaks.map(listedBreak => {
+        const dates = formatDayRange(listedBreak);
+        const ringNames = formatBreakRings(listedBreak.ringIds, rings);
+        return (
+          <ListRow
+            key={`${listedBreak.startDay}/${listedBreak.endDay}`}
+            title={dates}
+            subtitle={`${ringNames} · ${formatBreakLength(listedBreak)}`}
+            trailing={
+              <Button
+                label={actionLabel}
+                accessibilityLabel={`${actionLabel} break, ${dates}, ${ringNames}`}
+                variant="neutral"
+                size="small"
+                onPress={() => onAction(listedBreak)}
+              />
+            }
+          />
+        );
+      })}
+    </RowCard>
   );
 }

@@ -8,6 +8,7 @@ import {PairedStatistics} from '../../components/PairedStatistics';
 import {TransferProgressRing} from '../../components/TransferProgressRing';
 import type {Backup} from '../../domain/backup/backupTypes';
 import {summarizeBackup} from '../../domain/backup/summarizeBackup';
+import {getYear} from '../../domain/historyPeriod';
 import type {TaskProgress} from '../../hooks/useTransferTask';
 import {formatDay} from '../../utils/formatDate';
 import {formatAmount, formatCount} from '../../utils/formatNumber';
@@ -59,7 +60,7 @@ export function RestoreDialog({
         right={{
           label: 'Entries',
           value: formatAmount(entryCount),
-          caption: `since ${formatDay(historyStartDay, 'month')} ${historyStartDay.slice(0, 4)}`,
+          caption: `since ${formatDay(historyStartDay, 'month')} ${getYear(historyStartDay)}`,
         }}
       />
       {ringCount > 0 && (
