@@ -38,7 +38,7 @@ export function AccountActionsCard(): ReactElement {
         visible={prompt === 'signOut'}
         title="Sign out?"
         message="Friends won’t see your rings until you sign in again. Your rings and history stay on this iPhone."
-        confirmLabel="Yes, sign out"
+        confirmLabel="Sign out"
         onConfirm={() => dispatch(signedOut())}
         onCancel={() => setPrompt(null)}
       />

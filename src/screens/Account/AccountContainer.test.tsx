@@ -6,6 +6,7 @@ import {
   enterText,
   openTab,
   pressButton,
+  pressInModal,
 } from '../../../test/support/userActions';
 
 const server = setUpTestServer();
@@ -51,7 +52,7 @@ it.each([
 
 it('offers sign-in after signing out', async () => {
   await pressButton('Sign out');
-  await pressButton('Yes, sign out');
+  await pressInModal('button', 'Sign out');
 
   expect(
     await screen.findByRole('button', {name: 'Sign in with Apple'}),

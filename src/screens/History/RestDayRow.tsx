@@ -30,7 +30,7 @@ export function RestDayRow({
       subtitle="Your streak skips rest days."
       trailing={
         <Button
-          label={isRestDay ? 'Remove' : 'Rest'}
+          label={isRestDay ? 'Remove' : 'Mark rest'}
           accessibilityLabel={
             isRestDay ? 'Remove rest day' : 'Mark as rest day'
           }

@@ -165,7 +165,7 @@ export function ImportPreviewContainer({
         title="Leave without importing?"
         message="The goals you entered won’t be kept."
         confirmLabel="Leave"
-        cancelLabel="Stay"
+        cancelLabel="Keep editing"
         onConfirm={onClose}
         onCancel={() => setIsDiscardDialogVisible(false)}
       />

@@ -82,7 +82,7 @@ export function ClusterMenuContainer({
         onClose={closeModal}>
         <RowGroup>
           <ListRow
-            icon="create-outline"
+            icon="pencil"
             title="Rename"
             onPress={() => setVisibleModal('rename')}
           />
@@ -101,7 +101,7 @@ export function ClusterMenuContainer({
             />
           )}
           <ListRow
-            icon="trash-outline"
+            icon="trash"
             title="Delete cluster"
             destructive
             onPress={() => setVisibleModal('delete')}
@@ -117,7 +117,7 @@ export function ClusterMenuContainer({
         visible={visibleModal === 'delete'}
         title={`Delete ${cluster.name}?`}
         message={describeDeletion(cluster, rings, enteredRingIds)}
-        confirmLabel="Delete it"
+        confirmLabel="Delete"
         destructive
         onConfirm={confirmDeletion}
         onCancel={closeModal}

@@ -5,6 +5,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressInModal,
 } from '../../../test/support/userActions';
 import {
   selectClusterRings,
@@ -24,7 +25,7 @@ function listDailyRingNames() {
 async function archivePushups() {
   await pressButton('Edit Pushups');
   await pressButton('Archive');
-  await pressButton('Archive it');
+  await pressInModal('button', 'Archive');
 }
 
 beforeEach(async () => {
@@ -71,7 +72,7 @@ it('deletes a cluster after confirmation', async () => {
   await pressButton('Options for Daily');
   await pressButton('Delete cluster');
 
-  await pressButton('Delete it');
+  await pressButton('Delete');
 
   expect(listClusterNames()).toEqual(['Game night']);
 });

@@ -1,5 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {reorderClusters} from '../../core/rings/clusterThunks';
 import {selectClusters} from '../../core/rings/ringSelectors';
@@ -22,6 +24,15 @@ export function ManageRingsContainer(): ReactElement {
 
   return (
     <Screen title="Manage rings" onBack={navigation.goBack}>
+      {clusters.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="albums"
+            title="No clusters yet"
+            message="A cluster is a group of rings or counters."
+          />
+        </Card>
+      )}
       {clusters.map((cluster, index) => (
         <ClusterCardContainer
           key={cluster.id}

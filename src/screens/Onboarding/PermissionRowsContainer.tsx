@@ -31,7 +31,7 @@ export function PermissionRowsContainer(): ReactElement {
     <RowGroup>
       <ListRow
         icon="heart"
-        iconColorHex={BRAND_COLORS.teal}
+        iconColorHex={BRAND_COLORS.rose}
         title="Apple Health"
         subtitle="Fills rings for you"
         value={isHealthRequested ? 'Done' : undefined}

@@ -7,6 +7,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressInModal,
 } from '../../../test/support/userActions';
 import {selectAllRings} from '../../core/rings/ringSelectors';
 import {deleteRing} from '../../core/rings/ringThunks';
@@ -100,7 +101,7 @@ describe('a saved ring', () => {
   it('is deleted after confirmation', async () => {
     await pressButton('Delete');
 
-    await pressButton('Delete it');
+    await pressInModal('button', 'Delete');
 
     expect(selectAllRings(app.getState())).toEqual([]);
   });

@@ -41,14 +41,14 @@ export function RingRemovalContainer({
       <RowCard>
         {!ring.archived && (
           <ListRow
-            icon="archive-outline"
+            icon="archive"
             title="Archive"
             subtitle="Put it away and keep its history"
             onPress={() => setVisibleDialog('archive')}
           />
         )}
         <ListRow
-          icon="trash-outline"
+          icon="trash"
           title="Delete"
           destructive
           onPress={() => setVisibleDialog('delete')}
@@ -58,7 +58,7 @@ export function RingRemovalContainer({
         visible={visibleDialog === 'archive'}
         title={`Archive ${ring.name}?`}
         message={`Nothing is lost, and you can restore it from Manage rings.${challengeWarning}`}
-        confirmLabel="Archive it"
+        confirmLabel="Archive"
         onConfirm={() => removeRing(archiveRing(ring.id))}
         onCancel={() => setVisibleDialog(null)}
       />
@@ -66,7 +66,7 @@ export function RingRemovalContainer({
         visible={visibleDialog === 'delete'}
         title={`Delete ${ring.name}?`}
         message={`Its whole history is deleted too. This can’t be undone.${challengeWarning}`}
-        confirmLabel="Delete it"
+        confirmLabel="Delete"
         destructive
         onConfirm={() => removeRing(deleteRing(ring.id))}
         onCancel={() => setVisibleDialog(null)}

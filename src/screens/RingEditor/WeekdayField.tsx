@@ -33,7 +33,7 @@ export function WeekdayField({
   return (
     <FormField
       label="Active days"
-      hint="Days off never break a streak."
+      hint="The others are rest days, which never end a streak."
       error={error}>
       <View style={styles.row}>
         {WEEKDAYS_FROM_MONDAY.map(weekday => {

@@ -72,7 +72,7 @@ export function CounterCard({
           {ring.name}
         </AppText>
         <IconButton
-          icon="create-outline"
+          icon="pencil"
           variant="plain"
           accessibilityLabel={`Edit ${ring.name}`}
           onPress={onEdit}

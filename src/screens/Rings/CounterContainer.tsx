@@ -42,7 +42,7 @@ export function CounterContainer({
         visible={isConfirmingReset}
         title={`Reset ${ring.name}?`}
         message={`It goes back to ${formatAmount(ring.startValue)}.`}
-        confirmLabel="Yes, reset"
+        confirmLabel="Reset"
         onConfirm={resetCounter}
         onCancel={() => setIsConfirmingReset(false)}
       />

@@ -25,6 +25,8 @@ interface RingRowProps {
   onPress: () => void;
 }
 
+const RING_SIZE = 52;
+
 export function RingRow({
   ring,
   today,
@@ -57,7 +59,7 @@ export function RingRow({
           onPress={onPress}
           style={[styles.summary, isLargeText && styles.wideSummary]}>
           <NestedRings
-            size={52}
+            size={RING_SIZE}
             maxStrokeWidth={5}
             rings={[{id: ring.id, colorHex: ring.colorHex, progress, opacity}]}>
             <AppText variant="captionStrong" allowFontScaling={false}>
@@ -97,7 +99,7 @@ export function RingRow({
         </Touchable>
         {logButtons}
       </View>
-      {notice}
+      <View style={styles.notice}>{notice}</View>
     </View>
   );
 }
@@ -114,6 +116,7 @@ const styles = StyleSheet.create({
   wrapped: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   wideSummary: {flexBasis: '100%'},
   texts: {flex: 1},
+  notice: {marginLeft: RING_SIZE + SPACING.md},
   amounts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
 });

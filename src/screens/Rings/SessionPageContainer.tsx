@@ -47,8 +47,8 @@ export function SessionPageContainer({
       <ConfirmDialog
         visible={isConfirmingReset}
         title="Reset all counters?"
-        message={`Every counter in ${cluster.name} goes back to its starting value.`}
-        confirmLabel="Yes, reset"
+        message={`Every counter in ${cluster.name} goes back to its start value.`}
+        confirmLabel="Reset"
         onConfirm={resetAllCounters}
         onCancel={() => setIsConfirmingReset(false)}
       />
