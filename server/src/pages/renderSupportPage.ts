@@ -19,9 +19,10 @@ export function renderSupportPage(supportEmail: string): string {
     friends.</p>
 
     <h2>Someone is bothering me</h2>
-    <p>Open their page from Friends to remove, block or report them.</p>
+    <p>In Friends, open their page and tap the three dots to remove, block or report them.</p>
 
     <h2>Deleting your account</h2>
-    <p>Open Settings in Circlet and tap Delete account. The rings on your phone stay.</p>`,
+    <p>Open Settings in Circlet and tap Account, then Delete account. The rings on your
+    phone stay.</p>`,
   );
 }
