@@ -1,10 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import type {Challenge} from '../../../common/api/challenges';
-import {Card} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {stopRecurrence} from '../../core/challenges/challengeThunks';
 import {selectDailyRings} from '../../core/rings/ringSelectors';
 import {toastShown} from '../../core/toast/toastSlice';
@@ -12,7 +10,6 @@ import {hasEnded} from '../../domain/challenges/schedule';
 import {useAppNavigation} from '../../hooks/routes';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {SPACING} from '../../theme/metrics';
 
 interface ChallengeActionsCardProps {
   challenge: Challenge;
@@ -43,38 +40,34 @@ export function ChallengeActionsCard({
 
   return (
     <>
-      <Card style={styles.card}>
-        <RowGroup>
-          {ring && (
-            <ListRow
-              icon="disc"
-              iconColorHex={ring.colorHex}
-              title="Your ring"
-              subtitle={ring.name}
-              onPress={() =>
-                navigation.navigate('RingDetail', {ringId: ring.id})
-              }
-            />
-          )}
-          {recurring && creatorId === viewerId && (
-            <ListRow
-              icon="repeat"
-              title="Stop repeating"
-              subtitle={`Make season ${season} the last`}
-              onPress={() => setIsDialogVisible(true)}
-            />
-          )}
+      <RowCard>
+        {ring && (
           <ListRow
-            icon="exit-outline"
-            title="Leave challenge"
-            subtitle={
-              hasEnded(challenge) ? 'Removes it from your list' : undefined
-            }
-            destructive
-            onPress={onLeave}
+            icon="disc"
+            iconColorHex={ring.colorHex}
+            title="Your ring"
+            subtitle={ring.name}
+            onPress={() => navigation.navigate('RingDetail', {ringId: ring.id})}
           />
-        </RowGroup>
-      </Card>
+        )}
+        {recurring && creatorId === viewerId && (
+          <ListRow
+            icon="repeat"
+            title="Stop repeating"
+            subtitle={`Make season ${season} the last`}
+            onPress={() => setIsDialogVisible(true)}
+          />
+        )}
+        <ListRow
+          icon="exit"
+          title="Leave challenge"
+          subtitle={
+            hasEnded(challenge) ? 'Removes it from your list' : undefined
+          }
+          destructive
+          onPress={onLeave}
+        />
+      </RowCard>
       <ConfirmDialog
         visible={isDialogVisible}
         title="Stop repeating?"
@@ -86,7 +79,3 @@ export function ChallengeActionsCard({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {paddingVertical: SPACING.sm},
-});

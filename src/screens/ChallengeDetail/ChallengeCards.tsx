@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Challenge} from '../../../common/api/challenges';
 import {Button} from '../../components/Button';
+import {InvitationButtons} from '../../components/InvitationButtons';
 import {Notice} from '../../components/Notice';
 import {selectUserId} from '../../core/account/accountSlice';
 import {selectIsEnteredRingMissing} from '../../core/challenges/challengeSelectors';
@@ -14,7 +15,6 @@ import {findHeadToHead} from '../../domain/challenges/standings';
 import {useAppNavigation} from '../../hooks/routes';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useParticipationModals} from '../ChallengeEntry/useParticipationModals';
-import {InvitationButtons} from '../Challenges/InvitationButtons';
 import {ChallengeActionsCard} from './ChallengeActionsCard';
 import {DailyScoresCard} from './DailyScoresCard';
 import {ParticipantsCard} from './ParticipantsCard';
@@ -50,7 +50,7 @@ export function ChallengeCards({
       <SummaryCard challenge={challenge} viewerId={viewerId} today={today}>
         {isInvitation(challenge) && (
           <InvitationButtons
-            metric={challenge.metric}
+            subject={challenge.metric}
             onAccept={() => openEntrySheet(challenge)}
             onDecline={() => openLeaveDialog(challenge)}
           />

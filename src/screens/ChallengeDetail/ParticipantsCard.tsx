@@ -1,11 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import type {Challenge} from '../../../common/api/challenges';
 import {Avatar} from '../../components/Avatar';
-import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
-import {SPACING} from '../../theme/metrics';
+import {RowCard} from '../../components/RowCard';
 import {formatUserNames} from '../../utils/formatUserNames';
 import {RingTag} from '../Rings/RingTag';
 
@@ -29,21 +26,15 @@ export function ParticipantsCard({
     ...challenge.participants.filter(({status}) => status === 'invited'),
   ];
   return (
-    <Card title="Who’s in" style={styles.card}>
-      <RowGroup>
-        {participants.map(participant => (
-          <ListRow
-            key={participant.userId}
-            title={formatUserNames([participant], viewerId)}
-            leading={<Avatar name={participant.displayName} size={40} />}
-            trailing={<RingTag {...STATUS_TAGS[participant.status]} />}
-          />
-        ))}
-      </RowGroup>
-    </Card>
+    <RowCard title="Who’s in">
+      {participants.map(participant => (
+        <ListRow
+          key={participant.userId}
+          title={formatUserNames([participant], viewerId)}
+          leading={<Avatar name={participant.displayName} size={40} />}
+          trailing={<RingTag {...STATUS_TAGS[participant.status]} />}
+        />
+      ))}
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, paddingBottom: SPACING.md},
-});

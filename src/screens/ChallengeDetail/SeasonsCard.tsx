@@ -1,12 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import type {Challenge, SeasonResult} from '../../../common/api/challenges';
-import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {useTheme} from '../../hooks/useTheme';
 import {BRAND_COLORS} from '../../theme/colors';
-import {SPACING} from '../../theme/metrics';
 import {formatDayRange} from '../../utils/formatHistory';
 import {describeWinners} from '../Challenges/challengeText';
 
@@ -38,12 +35,8 @@ export function SeasonsCard({
   }
 
   return (
-    <Card title="Past seasons" style={styles.card}>
-      <RowGroup>{challenge.results.map(renderResult)}</RowGroup>
-    </Card>
+    <RowCard title="Past seasons">
+      {challenge.results.map(renderResult)}
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, paddingBottom: SPACING.md},
-});

@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Challenge} from '../../../common/api/challenges';
-import {Card} from '../../components/Card';
-import {RowGroup} from '../../components/RowGroup';
+import {InvitationButtons} from '../../components/InvitationButtons';
+import {RowCard} from '../../components/RowCard';
 import {hasEnded, isInvitation} from '../../domain/challenges/schedule';
 import {SPACING} from '../../theme/metrics';
 import {UpdatedTime} from '../CacheStatus/UpdatedTime';
 import {ChallengeRow} from './ChallengeRow';
-import {InvitationButtons} from './InvitationButtons';
 
 interface ChallengeListProps {
   challenges: Challenge[];
@@ -46,12 +45,13 @@ export function ChallengeList({
 
   function renderChallenge(challenge: Challenge): ReactElement {
     return isInvitation(challenge) ? (
-      <View key={challenge.id} style={styles.invitation}>
+      <View key={challenge.id}>
         <ChallengeRow challenge={challenge} />
         <InvitationButtons
-          metric={challenge.metric}
+          subject={challenge.metric}
           onAccept={() => onAccept(challenge)}
           onDecline={() => onDecline(challenge)}
+          style={styles.buttons}
         />
       </View>
     ) : (
@@ -62,19 +62,17 @@ export function ChallengeList({
   return (
     <>
       {sections.map(({title, items}, index) => (
-        <Card
+        <RowCard
           key={title}
           title={title}
-          accessory={index === 0 && <UpdatedTime tag="Challenges" />}
-          style={styles.card}>
-          <RowGroup>{items.map(renderChallenge)}</RowGroup>
-        </Card>
+          accessory={index === 0 && <UpdatedTime tag="Challenges" />}>
+          {items.map(renderChallenge)}
+        </RowCard>
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, paddingBottom: SPACING.sm},
-  invitation: {paddingBottom: SPACING.md},
+  buttons: {marginBottom: SPACING.md},
 });

@@ -1,14 +1,12 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {FriendRequest} from '../../../common/api/friends';
 import type {UserSummary} from '../../../common/api/profile';
 import {Avatar} from '../../components/Avatar';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
+import {InvitationButtons} from '../../components/InvitationButtons';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {
   acceptFriendRequest,
   declineFriendRequest,
@@ -31,40 +29,30 @@ export function IncomingRequestsCard({
   function renderRequest(request: FriendRequest): ReactElement {
     const {displayName} = request.user;
     return (
-      <ListRow
-        key={request.id}
-        title={displayName}
-        accessibilityLabel={`Options for ${displayName}`}
-        leading={<Avatar name={displayName} />}
-        onPress={() => {
-          setSelectedUser(request.user);
-          setIsSheetVisible(true);
-        }}
-        trailing={
-          <>
-            <Button
-              label="Accept"
-              accessibilityLabel={`Accept ${displayName}`}
-              size="small"
-              onPress={() => dispatch(acceptFriendRequest(request))}
-            />
-            <IconButton
-              icon="close"
-              accessibilityLabel={`Decline ${displayName}`}
-              onPress={() => dispatch(declineFriendRequest(request.id))}
-            />
-          </>
-        }
-      />
+      <View key={request.id}>
+        <ListRow
+          title={displayName}
+          accessibilityLabel={`Options for ${displayName}`}
+          leading={<Avatar name={displayName} />}
+          onPress={() => {
+            setSelectedUser(request.user);
+            setIsSheetVisible(true);
+          }}
+        />
+        <InvitationButtons
+          subject={displayName}
+          onAccept={() => dispatch(acceptFriendRequest(request))}
+          onDecline={() => dispatch(declineFriendRequest(request.id))}
+          style={styles.buttons}
+        />
+      </View>
     );
   }
 
   return (
     <>
       {requests.length > 0 && (
-        <Card title="Friend requests" style={styles.card}>
-          <RowGroup>{requests.map(renderRequest)}</RowGroup>
-        </Card>
+        <RowCard title="Friend requests">{requests.map(renderRequest)}</RowCard>
       )}
       {selectedUser && (
         <ModerationSheet
@@ -79,5 +67,5 @@ export function IncomingRequestsCard({
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, paddingBottom: SPACING.md},
+  buttons: {marginBottom: SPACING.md},
 });

@@ -1,17 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import type {FriendRequest} from '../../../common/api/friends';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {RowCard} from '../../components/RowCard';
 import {selectPendingInviteCodes} from '../../core/friends/friendSelectors';
 import {removeFriend} from '../../core/friends/friendThunks';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {SPACING} from '../../theme/metrics';
 import {formatInviteCode} from './formatInviteCode';
 
 interface OutgoingRequestsCardProps {
@@ -27,38 +24,32 @@ export function OutgoingRequestsCard({
     return null;
   }
   return (
-    <Card title="Sent requests" style={styles.card}>
-      <RowGroup>
-        {pendingInviteCodes.map(inviteCode => (
-          <ListRow
-            key={inviteCode}
-            title={formatInviteCode(inviteCode)}
-            subtitle="Waiting to send"
-            leading={<IconBadge icon="time" size={44} />}
-          />
-        ))}
-        {requests.map(({id, user}) => (
-          <ListRow
-            key={id}
-            title={user.displayName}
-            subtitle="Waiting for an answer"
-            leading={<Avatar name={user.displayName} />}
-            trailing={
-              <Button
-                label="Cancel"
-                accessibilityLabel={`Cancel request to ${user.displayName}`}
-                variant="neutral"
-                size="small"
-                onPress={() => dispatch(removeFriend(user.userId))}
-              />
-            }
-          />
-        ))}
-      </RowGroup>
-    </Card>
+    <RowCard title="Sent requests">
+      {pendingInviteCodes.map(inviteCode => (
+        <ListRow
+          key={inviteCode}
+          title={formatInviteCode(inviteCode)}
+          subtitle="Waiting to send"
+          leading={<IconBadge icon="time" size={44} />}
+        />
+      ))}
+      {requests.map(({id, user}) => (
+        <ListRow
+          key={id}
+          title={user.displayName}
+          subtitle="Waiting for an answer"
+          leading={<Avatar name={user.displayName} />}
+          trailing={
+            <Button
+              label="Cancel"
+              accessibilityLabel={`Cancel request to ${user.displayName}`}
+              variant="neutral"
+              size="small"
+              onPress={() => dispatch(removeFriend(user.userId))}
+            />
+          }
+        />
+      ))}
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {gap: SPACING.xs, paddingBottom: SPACING.md},
-});

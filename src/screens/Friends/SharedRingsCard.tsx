@@ -1,14 +1,12 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {BottomSheet} from '../../components/BottomSheet';
-import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
 import {ListRow} from '../../components/ListRow';
+import {RowCard} from '../../components/RowCard';
 import {RowGroup} from '../../components/RowGroup';
 import {selectDailyRings} from '../../core/rings/ringSelectors';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {SPACING} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatNumber';
 import {ShareRingContainer} from '../ShareRing/ShareRingContainer';
 
@@ -21,19 +19,21 @@ export function SharedRingsCard(): ReactElement | null {
   }
   const sharedCount = rings.filter(ring => ring.shareWithFriends).length;
   return (
-    <Card style={styles.card}>
-      <ListRow
-        title="Rings you share"
-        subtitle={
-          sharedCount === 0
-            ? 'Choose what friends can see'
-            : `Friends see ${sharedCount} of your ${formatCount(rings.length, 'ring')}`
-        }
-        leading={
-          <IconBadge icon={sharedCount === 0 ? 'eye-off' : 'eye'} size={44} />
-        }
-        onPress={() => setIsSheetVisible(true)}
-      />
+    <>
+      <RowCard>
+        <ListRow
+          title="Rings you share"
+          subtitle={
+            sharedCount === 0
+              ? 'Choose what friends can see'
+              : `Friends see ${sharedCount} of your ${formatCount(rings.length, 'ring')}`
+          }
+          leading={
+            <IconBadge icon={sharedCount === 0 ? 'eye-off' : 'eye'} size={44} />
+          }
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </RowCard>
       <BottomSheet
         visible={isSheetVisible}
         title="Rings you share"
@@ -44,10 +44,6 @@ export function SharedRingsCard(): ReactElement | null {
           ))}
         </RowGroup>
       </BottomSheet>
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {paddingVertical: SPACING.sm},
-});

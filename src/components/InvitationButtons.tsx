@@ -1,24 +1,27 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {SPACING} from '../../theme/metrics';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {SPACING} from '../theme/subjects';
+import {Button} from './Button';
 
 interface InvitationButtonsProps {
-  metric: string;
+  /** Completes the accessibility labels, as in `Accept Pushups`. */
+  subject: string;
   onAccept: () => void;
   onDecline: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function InvitationButtons({
-  metric,
+  subject,
   onAccept,
   onDecline,
+  style,
 }: InvitationButtonsProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Button
         label="Decline"
-        accessibilityLabel={`Decline ${metric}`}
+        accessibilityLabel={`Decline ${subject}`}
         variant="neutral"
         size="small"
         onPress={onDecline}
@@ -26,7 +29,7 @@ export function InvitationButtons({
       />
       <Button
         label="Accept"
-        accessibilityLabel={`Accept ${metric}`}
+        accessibilityLabel={`Accept ${subject}`}
         size="small"
         onPress={onAccept}
         style={styles.button}
