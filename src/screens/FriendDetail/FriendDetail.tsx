@@ -66,8 +66,12 @@ export function FriendDetail({
           onPress={() => setIsSheetVisible(true)}
         />
       }>
-      <FriendProgress friend={friend} />
-      {query.error && <OfflineNotice tag="Friends" onRetry={query.refetch} />}
+      <FriendProgress
+        friend={friend}
+        notice={
+          query.error && <OfflineNotice tag="Friends" onRetry={query.refetch} />
+        }
+      />
       <ModerationSheet
         visible={isSheetVisible}
         user={friend}

@@ -22,6 +22,8 @@ import {FriendRingRow} from './FriendRingRow';
 
 interface FriendProgressProps {
   friend: Friend;
+  /** Shown under the first card. */
+  notice: ReactElement | undefined;
 }
 
 function describeNudgeAllowance(
@@ -36,7 +38,10 @@ function describeNudgeAllowance(
     : `${formatCount(remainingCount, 'nudge')} left today`;
 }
 
-export function FriendProgress({friend}: FriendProgressProps): ReactElement {
+export function FriendProgress({
+  friend,
+  notice,
+}: FriendProgressProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isPro = useAppSelector(selectIsPro);
@@ -101,6 +106,7 @@ export function FriendProgress({friend}: FriendProgressProps): ReactElement {
           {describeNudgeAllowance(isPro, remainingNudgeCount)}
         </AppText>
       </RingDiscCard>
+      {notice}
       <Card title="Shared rings" accessory={<UpdatedTime tag="Friends" />}>
         {rings.length === 0 ? (
           <AppText color="secondaryText">

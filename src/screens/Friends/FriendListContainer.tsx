@@ -19,6 +19,9 @@ import {IncomingRequestsCard} from './IncomingRequestsCard';
 import {OutgoingRequestsCard} from './OutgoingRequestsCard';
 import {SharedRingsCard} from './SharedRingsCard';
 
+/** From this many friends on, the sharing settings move above the list. */
+const MIN_LONG_LIST_LENGTH = 6;
+
 export function FriendListContainer(): ReactElement {
   const query = useGetFriendsQuery();
   useRefetchOnFocus(query.refetch);
@@ -32,6 +35,8 @@ export function FriendListContainer(): ReactElement {
       </ScreenScrollView>
     );
   }
+  const isLongList = friends.length >= MIN_LONG_LIST_LENGTH;
+
   return (
     <CardList
       title="Today"
@@ -52,13 +57,14 @@ export function FriendListContainer(): ReactElement {
             <OfflineNotice tag="Friends" onRetry={query.refetch} />
           )}
           <IncomingRequestsCard requests={response.incomingRequests} />
+          {isLongList && <SharedRingsCard />}
         </>
       }
       footer={
         <>
           <AddFriendCard />
           <OutgoingRequestsCard requests={response.outgoingRequests} />
-          <SharedRingsCard />
+          {!isLongList && <SharedRingsCard />}
         </>
       }
       onRefresh={query.refetch}
