@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import type {Challenge} from '../../../common/api/challenges';
 import {Avatar} from '../../components/Avatar';
+import {IconCaption} from '../../components/IconCaption';
 import {ListRow} from '../../components/ListRow';
 import {RowCard} from '../../components/RowCard';
 import {formatUserNames} from '../../utils/formatUserNames';
-import {RingTag} from '../Rings/RingTag';
 
 interface ParticipantsCardProps {
   challenge: Challenge;
@@ -32,7 +32,7 @@ export function ParticipantsCard({
           key={participant.userId}
           title={formatUserNames([participant], viewerId)}
           leading={<Avatar name={participant.displayName} size={40} />}
-          trailing={<RingTag {...STATUS_TAGS[participant.status]} />}
+          trailing={<IconCaption {...STATUS_TAGS[participant.status]} />}
         />
       ))}
     </RowCard>

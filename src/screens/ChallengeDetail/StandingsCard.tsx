@@ -4,6 +4,7 @@ import type {Challenge} from '../../../common/api/challenges';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
+import {IconCaption} from '../../components/IconCaption';
 import {selectLocalTime} from '../../core/clock/clockSlice';
 import {hasMultipleSeasons} from '../../domain/challenges/schedule';
 import {listStandings, type Standing} from '../../domain/challenges/standings';
@@ -18,7 +19,6 @@ import {
 } from '../../utils/formatNumber';
 import {getStandingColor} from '../Challenges/challengeArcs';
 import {formatRank, getStandingName} from '../Challenges/challengeText';
-import {RingTag} from '../Rings/RingTag';
 
 interface StandingsCardProps {
   challenge: Challenge;
@@ -89,7 +89,7 @@ export function StandingsCard({
               {updateText}
             </AppText>
             {hasWins && (
-              <RingTag
+              <IconCaption
                 icon="trophy"
                 color="warning"
                 label={formatCount(seasonWinCount, 'win')}

@@ -1,9 +1,9 @@
 import type {FormikProps} from 'formik';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FieldRow} from '../../components/FieldRow';
 import type {RingFormValues} from '../../domain/ringForm';
-import {SPACING} from '../../theme/metrics';
 import {RingTextField} from '../RingEditor/RingTextField';
+import {StepField} from '../RingEditor/StepField';
 
 interface NewRingFieldsProps {
   form: FormikProps<RingFormValues>;
@@ -12,34 +12,16 @@ interface NewRingFieldsProps {
 /** The fields of a new ring that the challenge does not determine. */
 export function NewRingFields({form}: NewRingFieldsProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.column}>
-        <RingTextField
-          form={form}
-          name="goal"
-          label="Daily goal"
-          hint="Just for you"
-          keyboardType="decimal-pad"
-          selectTextOnFocus
-        />
-      </View>
-      {form.values.source === 'manual' && (
-        <View style={styles.column}>
-          <RingTextField
-            form={form}
-            name="step"
-            label="Step"
-            hint="What one tap adds"
-            keyboardType="decimal-pad"
-            selectTextOnFocus
-          />
-        </View>
-      )}
-    </View>
+    <FieldRow>
+      <RingTextField
+        form={form}
+        name="goal"
+        label="Daily goal"
+        hint="Just for you"
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+      />
+      {form.values.source === 'manual' && <StepField form={form} />}
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.md},
-  column: {flex: 1},
-});

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
+import {IconCaption} from '../../components/IconCaption';
 import {NestedRings} from '../../components/NestedRings';
 import type {FriendRing} from '../../domain/friendDay';
 import {convertToPercent} from '../../domain/progress';
@@ -12,7 +13,6 @@ import {
   formatPercent,
 } from '../../utils/formatNumber';
 import {buildFriendArc, NO_UPDATE_TEXT} from '../Friends/friendDayDisplay';
-import {RingTag} from '../Rings/RingTag';
 
 interface FriendRingRowProps {
   ring: FriendRing;
@@ -51,7 +51,7 @@ export function FriendRingRow({
             {isCurrent ? `${valueText}/${goalText}` : NO_UPDATE_TEXT}
           </AppText>
           {isRestDay && (
-            <RingTag icon="moon" color="secondaryText" label="Rest day" />
+            <IconCaption icon="moon" color="secondaryText" label="Rest day" />
           )}
         </View>
       </View>

@@ -1,10 +1,10 @@
 import type {FormikProps} from 'formik';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {FieldRow} from '../../components/FieldRow';
 import type {RingFormValues} from '../../domain/ringForm';
-import {SPACING} from '../../theme/metrics';
 import {RingTextField} from './RingTextField';
+import {StepField} from './StepField';
 
 interface AmountFieldsProps {
   form: FormikProps<RingFormValues>;
@@ -54,33 +54,17 @@ export function AmountFields({form, isNew}: AmountFieldsProps): ReactElement {
         />
       )}
       {source === 'manual' && (
-        <View style={styles.row}>
-          <View style={styles.column}>
-            <RingTextField
-              form={form}
-              name="step"
-              label="Step"
-              hint="What one tap adds"
-              keyboardType="decimal-pad"
-              selectTextOnFocus
-            />
-          </View>
-          <View style={styles.column}>
-            <RingTextField
-              form={form}
-              name="unit"
-              label="Unit"
-              placeholder="Optional"
-              autoCapitalize="none"
-            />
-          </View>
-        </View>
+        <FieldRow>
+          <StepField form={form} />
+          <RingTextField
+            form={form}
+            name="unit"
+            label="Unit"
+            placeholder="Optional"
+            autoCapitalize="none"
+          />
+        </FieldRow>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.md},
-  column: {flex: 1},
-});

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {IconCaption} from '../../components/IconCaption';
 import {NestedRings} from '../../components/NestedRings';
 import {Touchable} from '../../components/Touchable';
 import type {DaySummary} from '../../domain/daySummary';
@@ -14,7 +15,6 @@ import {
   formatCount,
   formatPercent,
 } from '../../utils/formatNumber';
-import {RingTag} from './RingTag';
 
 interface RingRowProps {
   ring: Ring;
@@ -78,17 +78,21 @@ export function RingRow({
             </View>
             <View style={styles.tags}>
               {streakLength > 0 && (
-                <RingTag
+                <IconCaption
                   icon="flame"
                   color="warning"
                   label={formatCount(streakLength, 'day')}
                 />
               )}
               {!today.active && (
-                <RingTag icon="moon" color="secondaryText" label="Rest day" />
+                <IconCaption
+                  icon="moon"
+                  color="secondaryText"
+                  label="Rest day"
+                />
               )}
               {ring.source !== 'manual' && (
-                <RingTag
+                <IconCaption
                   icon="heart"
                   color="secondaryText"
                   label="From Health"
