@@ -47,9 +47,11 @@ describe.each([
     expect(within(row).getByText('10/50')).toBeVisible();
   });
 
-  it('reaches a friend once the phone is online', async () => {
+  it('does not reach a friend while the phone is offline', async () => {
     expect(await fetchVisibleRings(friend)).toMatchObject([{value: 0}]);
+  });
 
+  it('reaches a friend once the phone is online', async () => {
     await runInApp(async () => {
       app.services.network.setOnline(true);
       await waitForEmptyQueue(app);

@@ -1,4 +1,5 @@
 import {act, cleanup, render} from '@testing-library/react-native';
+import {setTimeout} from 'node:timers/promises';
 import {App} from '../../src/App';
 import {createAppRuntime} from '../../src/core/createAppRuntime';
 import {settingsChanged} from '../../src/core/settings/settingsSlice';
@@ -6,6 +7,8 @@ import {createTestServices} from './createTestServices';
 import {seedRing} from './seedRings';
 import {startTestStore, waitForListeners} from './startTestStore';
 import {testNativeViews} from './testNativeViews';
+
+const TAB_TRANSITION_DELAY_MS = 32;
 
 let activeRuntime;
 
@@ -17,12 +20,20 @@ async function terminateApp() {
 
 afterEach(terminateApp);
 
-/** Runs `operation`, such as a change to a fake, and renders what its listeners do. */
+/** Runs `operation`, such as a change to a fake, renders what its listeners do, and returns its result. */
 export function runInApp(operation = () => {}) {
   return act(async () => {
-    await operation();
+    const result = await operation();
     await waitForListeners();
+    // Redux Toolkit notifies subscribers of a query's result in the next frame.
+    await new Promise(requestAnimationFrame);
+    return result;
   });
+}
+
+/** The tab navigator sets state on a timer after it mounts or changes tabs. */
+export function waitForTabTransition() {
+  return runInApp(() => setTimeout(TAB_TRANSITION_DELAY_MS));
 }
 
 /** Terminates any running app, then launches it on `services` as they are. */
@@ -33,7 +44,7 @@ export async function launchApp(services) {
   render(<App runtime={runtime} nativeViews={testNativeViews} />);
   await runInApp(runtime.load);
   // The navigator has mounted by now, and reads the initial URL.
-  await runInApp();
+  await waitForTabTransition();
 
   const {store} = runtime.getState();
   return {

@@ -1,5 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {runInApp} from './renderApp';
+import {runInApp, waitForTabTransition} from './renderApp';
 
 /** Waits for an enabled control with `role` and `name`, presses it and renders the result. */
 export async function pressControl(role, name, scope = screen) {
@@ -20,7 +20,7 @@ export async function pressInModal(role, name) {
 export async function openTab(label) {
   const tabBar = within(await screen.findByLabelText('Tab bar'));
   fireEvent.press(tabBar.getByRole('tab', {name: label}));
-  await runInApp();
+  await waitForTabTransition();
 }
 
 /** Replaces the text of an input, or the value of a time or day picker. */

@@ -45,7 +45,12 @@ describe('the badge announcement', () => {
 
   it('names only the highest of several new badges', async () => {
     await launchWithStreak(14);
+
     expect(screen.getByText('14-day badge earned!')).toBeOnTheScreen();
+  });
+
+  it('dismisses the lower badges with the highest', async () => {
+    await launchWithStreak(14);
 
     await pressButton('Dismiss badge');
 
@@ -82,16 +87,23 @@ describe('the badge announcement', () => {
     expect(screen.queryByText(ANY_BANNER)).not.toBeOnTheScreen();
   });
 
-  it('waits until an open sheet has closed', async () => {
-    const app = await launchWithStreak(6);
-    fireEvent(screen.getByLabelText('Add 50 to Pushups'), 'longPress');
-    await runInApp(() => app.dispatch(logAmount('pushups', 50)));
-    expect(
-      screen.queryByText(ANY_BANNER, {includeHiddenElements: true}),
-    ).toBeNull();
+  describe('while a sheet is open', () => {
+    beforeEach(async () => {
+      const app = await launchWithStreak(6);
+      fireEvent(screen.getByLabelText('Add 50 to Pushups'), 'longPress');
+      await runInApp(() => app.dispatch(logAmount('pushups', 50)));
+    });
 
-    await pressButton('Close');
+    it('is not shown', () => {
+      expect(
+        screen.queryByText(ANY_BANNER, {includeHiddenElements: true}),
+      ).toBeNull();
+    });
 
-    expect(await screen.findByText('7-day badge earned!')).toBeOnTheScreen();
+    it('appears once the sheet has closed', async () => {
+      await pressButton('Close');
+
+      expect(await screen.findByText('7-day badge earned!')).toBeOnTheScreen();
+    });
   });
 });
