@@ -20,9 +20,6 @@ import {
 } from './fields';
 import type {UserSummary} from './profile';
 
-/** The latest `startDay`, in days after the creator's current day. */
-export const MAX_START_DAY_OFFSET = 365;
-
 export type ChallengeStatus = 'pending' | 'active' | 'finished' | 'cancelled';
 
 export interface Season {
@@ -41,8 +38,6 @@ export interface SeasonResult extends Season {
 
 export interface ChallengeParticipant extends UserSummary {
   status: 'invited' | 'accepted';
-  /** The current date in the participant's time zone. */
-  today: Day;
   /** One amount per day from the challenge's `startDay` through `endDay`; 0 without a score. */
   dailyAmounts: number[];
   total: number;
@@ -80,8 +75,6 @@ export interface Challenge extends Season {
   results: SeasonResult[];
   /** The viewer's entered ring; `null` while the viewer is only invited. */
   ringId: string | null;
-  /** The seasons that have begun for the viewer and still accept scores, oldest first. */
-  openSeasons: Season[];
 }
 
 export interface ChallengesResponse {

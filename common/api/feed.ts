@@ -15,7 +15,6 @@ export interface FeedPayloads {
     unit: string;
     day: Day;
     value: number;
-    goal: number;
   };
   challengeResult: {
     challengeId: string;
@@ -27,7 +26,7 @@ export interface FeedPayloads {
   friendAccepted: {user: UserSummary};
 }
 
-export type FeedItemType = keyof FeedPayloads;
+type FeedItemType = keyof FeedPayloads;
 
 export type FeedItem = {
   [Type in FeedItemType]: {

@@ -9,7 +9,3 @@ export const sendNudgeSchema = buildObjectSchema({
 });
 
 export type SendNudgeRequest = InferType<typeof sendNudgeSchema>;
-
-export interface SendNudgeResponse {
-  remainingNudgeCount: number;
-}

@@ -6,7 +6,7 @@ export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ??
   'postgres://circlet:circlet@127.0.0.1:5432/circlet_dev';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Ends the process without a graceful shutdown. */
   kill(): Promise<void>;

@@ -7,6 +7,7 @@ import {listChallenges} from '../../server/src/challenges/readChallenges';
 import {uploadScores} from '../../server/src/challenges/uploadScores';
 import type {ServerContext} from '../../server/src/context';
 import {putSnapshot} from '../../server/src/snapshots/snapshotService';
+import {listOpenSeasons} from '../../src/domain/challenges/schedule';
 import {SAMPLE_ACCOUNTS} from '../testAccounts';
 
 export const SAMPLE_RINGS = {
@@ -67,7 +68,11 @@ async function uploadUserActivity(
     const enteredChallenges = challenges.filter(
       ({ringId}) => ringId === ring.ringId,
     );
-    for (const {id, openSeasons} of enteredChallenges) {
+    for (const challenge of enteredChallenges) {
+      const openSeasons = listOpenSeasons(challenge, {
+        at: now.toISOString(),
+        day: today,
+      });
       for (const {startDay, endDay} of openSeasons) {
         const scores = listDays(startDay, getEarlierDay(endDay, today)).map(
           day => ({
@@ -75,7 +80,11 @@ async function uploadUserActivity(
             amount: computeSampleValue(user, ring, day),
           }),
         );
-        await uploadScores(server, user, {...device, challengeId: id, scores});
+        await uploadScores(server, user, {
+          ...device,
+          challengeId: challenge.id,
+          scores,
+        });
       }
     }
   }

@@ -97,7 +97,7 @@ async function createSampleChallenge(
   }
 }
 
-/** Plays twelve days of the sample accounts' history, unless one of them exists. */
+/** Seeds twelve days of the sample accounts' history, unless one of them exists. */
 export async function seedSampleAccounts(server: ServerContext): Promise<void> {
   const existingUser = await server
     .database('users')

@@ -29,7 +29,7 @@ const clockSchema = buildObjectSchema({
     .max(MAX_CLOCK_OFFSET_MS),
 });
 
-export interface DevServer {
+interface DevServer {
   url: string;
   stop(): Promise<void>;
 }

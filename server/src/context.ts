@@ -7,7 +7,7 @@ import {openJobQueue} from './jobs/jobQueue';
 import type {PurchaseVerifier} from './purchases/PurchaseVerifier';
 import type {PushSender} from './pushes/PushSender';
 
-/** What an entry point passes in. */
+/** The dependencies that an entry point injects. */
 export interface ServerServices {
   appleIdentity: AppleIdentityClient;
   purchaseVerifier: PurchaseVerifier;

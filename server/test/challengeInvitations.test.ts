@@ -31,7 +31,6 @@ describe('POST /challenges', () => {
       startDay: '2027-03-02',
       endDay: '2027-03-04',
       ringId: 'creator-ring',
-      openSeasons: [],
       participants: [
         {displayName: 'Alice', status: 'accepted'},
         {displayName: 'Bob', status: 'invited'},
@@ -144,6 +143,11 @@ describe('an invitation', () => {
     expect(await sendAcceptance()).toEqual(
       buildRefusal(409, 'invitationClosed'),
     );
+  });
+
+  it('is no longer listed once it has expired', async () => {
+    server.setNow('2027-03-02T00:00:00Z');
+
     expect((await bob.get('/challenges')).body).toEqual({
       challenges: [],
     });

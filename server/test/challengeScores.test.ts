@@ -188,7 +188,6 @@ describe('after Alice has won 30 to 20', () => {
     await server.runJobs();
 
     expect(await getChallenge(bob)).toMatchObject({
-      openSeasons: [],
       participants: [{total: 30}, {total: 20}],
     });
   });

@@ -58,7 +58,9 @@ describe('with two participants', () => {
     expect((await getChallenge(alice)).season).toBe(1);
   });
 
-  it('leaves a closed season’s result alone when a later one changes', async () => {
+  it('keeps a closed season’s result when a later one changes', async () => {
+    server.setNow('2027-03-05T00:00:00Z');
+    await server.runJobs();
     server.setNow('2027-03-08T12:00:00Z');
 
     await uploadScores(alice, {'2027-03-07': 5});
@@ -87,6 +89,11 @@ describe('with two participants', () => {
 
     const items = await listFeedItems(alice, 'challengeResult');
     expect(items.map(item => item.payload.season)).toEqual([3, 2, 1]);
+  });
+
+  it('shows the current season after downtime', async () => {
+    server.setNow('2027-03-12T12:00:00Z');
+
     expect(await getChallenge(alice)).toMatchObject({
       status: 'active',
       season: 4,
@@ -128,7 +135,6 @@ describe('with two participants', () => {
       status: 'cancelled',
       season: 1,
       results: [],
-      openSeasons: [],
     });
   });
 });

@@ -25,11 +25,9 @@ describe('with Alice in Los Angeles and Bob in Tokyo', () => {
 
     expect(await getChallenge(bob)).toMatchObject({
       status: 'active',
-      openSeasons: [{season: 1}],
     });
     expect(await getChallenge(alice)).toMatchObject({
       status: 'pending',
-      openSeasons: [],
     });
   });
 

@@ -46,9 +46,8 @@ it('sends a general nudge for a ring that is not shared', async () => {
 });
 
 it('reports how many nudges remain', async () => {
-  const response = await nudgeBob();
+  await nudgeBob();
 
-  expect(response).toEqual({status: 201, body: {remainingNudgeCount: 2}});
   expect((await getFriends(alice)).friends[0].remainingNudgeCount).toBe(2);
 });
 
@@ -70,21 +69,18 @@ describe('after three nudges', () => {
   });
 
   it('acknowledges a retry of the third', async () => {
-    expect(await nudgeBob({id: 'third'})).toEqual({
-      status: 201,
-      body: {remainingNudgeCount: 0},
-    });
+    expect((await nudgeBob({id: 'third'})).status).toBe(204);
   });
 
   it('allows a nudge to another friend', async () => {
     const [friend] = await addFriends(server, alice, 1);
 
-    expect((await alice.post('/nudges', buildNudge(friend))).status).toBe(201);
+    expect((await alice.post('/nudges', buildNudge(friend))).status).toBe(204);
   });
 
   it('allows more from the sender’s midnight', async () => {
     server.setNow('2027-03-02T00:00:00+09:00');
 
-    expect((await nudgeBob()).status).toBe(201);
+    expect((await nudgeBob()).status).toBe(204);
   });
 });

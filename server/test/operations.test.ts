@@ -32,15 +32,20 @@ it.each(['/privacy', '/support'])(
   },
 );
 
-it('sends security headers and allows no other origin', async () => {
-  const {headers} = await fetch(`${server.url}/health`, {
-    headers: {Origin: 'http://localhost:8081'},
-  });
+it.each([
+  ['X-Content-Type-Options', 'nosniff'],
+  ['Cache-Control', 'no-store'],
+  ['Access-Control-Allow-Origin', null],
+])(
+  'answers a cross-origin request with %s: %s',
+  async (name, expectedValue) => {
+    const {headers} = await fetch(`${server.url}/health`, {
+      headers: {Origin: 'http://localhost:8081'},
+    });
 
-  expect(headers.get('X-Content-Type-Options')).toBe('nosniff');
-  expect(headers.get('Cache-Control')).toBe('no-store');
-  expect(headers.get('Access-Control-Allow-Origin')).toBeNull();
-});
+    expect(headers.get(name)).toBe(expectedValue);
+  },
+);
 
 it('logs a path without its user id', async () => {
   const alice = await signInTestUser(server, 'Alice');

@@ -133,7 +133,6 @@ describe('a completion', () => {
           unit: 'reps',
           day: '2027-03-01',
           value: 60,
-          goal: 50,
         },
       },
     ]);

@@ -61,7 +61,7 @@ it('stores exactly 3 of 20 concurrent nudges', async () => {
     Array.from({length: 20}, () => [alice, 'POST', '/nudges', buildNudge(bob)]),
   );
 
-  expect(statuses).toEqual([...Array(3).fill(201), ...Array(17).fill(429)]);
+  expect(statuses).toEqual([...Array(3).fill(204), ...Array(17).fill(429)]);
   expect(await server.database('nudges')).toHaveLength(3);
 });
 
@@ -91,7 +91,7 @@ it.each([
 );
 
 it.each([
-  ['nudge', 201, async () => [alice, 'POST', '/nudges', buildNudge(bob)]],
+  ['nudge', 204, async () => [alice, 'POST', '/nudges', buildNudge(bob)]],
   [
     'completion',
     204,

@@ -1,4 +1,4 @@
-export type ApiClient = ReturnType<typeof createApiClient>;
+type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Calls the server over HTTP. Each method resolves to `{status, body}`, also for an error. */
 export function createApiClient(server: {url: string}, token?: string) {

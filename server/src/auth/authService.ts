@@ -61,7 +61,7 @@ export async function signOut(
   });
 }
 
-/** Spares later auth sessions, because Apple can repeat a notification after a new sign-in. */
+/** Keeps auth sessions created after `revokedAt`, because Apple can repeat a notification after a new sign-in. */
 export async function revokeAuthSessions(
   server: ServerContext,
   userId: string,

@@ -1,18 +1,17 @@
+import {
+  hasEnoughAcceptances,
+  sumAmounts,
+} from '../../../common/api/challengeRules';
 import type {
   Challenge,
   ChallengeParticipant,
   ChallengeStatus,
-  Season,
 } from '../../../common/api/challenges';
-import {getSeason, getSeasonNumber} from '../../../common/api/seasons';
+import {getLatestSeasonNumber, getSeason} from '../../../common/api/seasons';
 import {getDayInTimeZone} from '../../../common/day';
-import {
-  countPublishedSeasons,
-  listAcceptedParticipants,
-} from './challengeState';
+import {countPublishedSeasons} from './challengeState';
 import type {ChallengeState, ParticipantState} from './challengeState';
-import {isSeasonOpen, MIN_PARTICIPANT_COUNT} from './lifeCycle';
-import {listDailyAmounts, sumAmounts} from './scoring';
+import {listDailyAmounts} from './scoring';
 
 function getViewerStatus(
   challenge: ChallengeState,
@@ -21,31 +20,14 @@ function getViewerStatus(
   if (challenge.status === 'finished' || challenge.status === 'cancelled') {
     return challenge.status;
   }
-  const hasOpponent =
-    listAcceptedParticipants(challenge).length >= MIN_PARTICIPANT_COUNT;
-  return hasViewerStarted && hasOpponent ? 'active' : 'pending';
-}
-
-function listOpenSeasons(
-  challenge: ChallengeState,
-  currentSeason: number,
-  now: Date,
-): Season[] {
-  const seasons: Season[] = [];
-  for (
-    let season = currentSeason;
-    isSeasonOpen(challenge, season, now);
-    season--
-  ) {
-    seasons.unshift(getSeason(challenge, season));
-  }
-  return seasons;
+  return hasViewerStarted && hasEnoughAcceptances(challenge.participants)
+    ? 'active'
+    : 'pending';
 }
 
 function listParticipantViews(
   challenge: ChallengeState,
   season: number,
-  now: Date,
 ): ChallengeParticipant[] {
   return challenge.participants
     .map(participant => {
@@ -55,7 +37,6 @@ function listParticipantViews(
         userId,
         displayName,
         status,
-        today: getDayInTimeZone(now, participant.timeZone),
         dailyAmounts,
         total: sumAmounts(dailyAmounts),
         seasonWinCount,
@@ -76,13 +57,10 @@ export function buildChallengeView(
   const today = getDayInTimeZone(now, viewer.timeZone);
   const hasViewerStarted =
     viewer.status === 'accepted' && today >= firstStartDay;
-  const season = Math.min(
-    Math.max(
-      getSeasonNumber(challenge, today),
-      countPublishedSeasons(challenge),
-      1,
-    ),
-    lastSeason ?? Infinity,
+  const season = Math.max(
+    getLatestSeasonNumber(challenge, today),
+    countPublishedSeasons(challenge),
+    1,
   );
 
   return {
@@ -100,15 +78,12 @@ export function buildChallengeView(
     ...getSeason(challenge, season),
     winnerIds:
       results.find(result => result.season === season)?.winnerIds ?? [],
-    participants: listParticipantViews(challenge, season, now),
+    participants: listParticipantViews(challenge, season),
     results: results.map(result => ({
       ...getSeason(challenge, result.season),
       winnerIds: result.winnerIds,
       closesAt: result.closesAt.toISOString(),
     })),
     ringId: viewer.ringId,
-    openSeasons: hasViewerStarted
-      ? listOpenSeasons(challenge, season, now)
-      : [],
   };
 }

@@ -1,7 +1,7 @@
-import {MAX_START_DAY_OFFSET} from '../../../common/api/challenges';
+import {getStartDayBounds} from '../../../common/api/challengeRules';
 import type {CreateChallengeRequest} from '../../../common/api/challenges';
 import type {Profile} from '../../../common/api/profile';
-import {countDaysBetween, getDayInTimeZone} from '../../../common/day';
+import {getDayInTimeZone} from '../../../common/day';
 import {getDayStart} from '../../../common/dayBoundaries';
 import {buildChallengeUrl} from '../../../common/deepLinks';
 import {updateTimeZone} from '../accounts/updateTimeZone';
@@ -10,6 +10,7 @@ import {runInTransaction} from '../context';
 import type {ServerContext, TransactionContext} from '../context';
 import {listFriendIds} from '../friends/friendships';
 import {ApiError} from '../http/ApiError';
+import {insertWithClientId} from '../insertWithClientId';
 import {enqueuePush} from '../pushes/pushService';
 
 async function validateNewChallenge(
@@ -17,9 +18,8 @@ async function validateNewChallenge(
   creatorId: string,
   request: CreateChallengeRequest,
 ): Promise<void> {
-  const today = getDayInTimeZone(now, request.timeZone);
-  const startDayOffset = countDaysBetween(today, request.startDay);
-  if (startDayOffset < 1 || startDayOffset > MAX_START_DAY_OFFSET) {
+  const bounds = getStartDayBounds(getDayInTimeZone(now, request.timeZone));
+  if (request.startDay < bounds.startDay || request.startDay > bounds.endDay) {
     throw new ApiError('invalidStartDay');
   }
   const friendIds = await listFriendIds(transaction, creatorId);
@@ -33,27 +33,20 @@ async function insertChallenge(
   creatorId: string,
   request: CreateChallengeRequest,
 ): Promise<void> {
-  const insertedRows = await transaction('challenges')
-    .insert({
-      id: request.id,
-      creator_id: creatorId,
-      metric: request.metric,
-      source: request.source,
-      unit: request.unit,
-      color_hex: request.colorHex,
-      days: request.days,
-      first_start_day: request.startDay,
-      last_season: request.recurring ? null : 1,
-      status: 'pending',
-      next_transition_at: getDayStart(request.startDay, request.timeZone),
-      created_at: now,
-    })
-    .onConflict('id')
-    .ignore()
-    .returning('id');
-  if (insertedRows.length === 0) {
-    throw new ApiError('idConflict');
-  }
+  await insertWithClientId(transaction, 'challenges', {
+    id: request.id,
+    creator_id: creatorId,
+    metric: request.metric,
+    source: request.source,
+    unit: request.unit,
+    color_hex: request.colorHex,
+    days: request.days,
+    first_start_day: request.startDay,
+    last_season: request.recurring ? null : 1,
+    status: 'pending',
+    next_transition_at: getDayStart(request.startDay, request.timeZone),
+    created_at: now,
+  });
 
   await transaction('challenge_participants').insert([
     {

@@ -1,3 +1,7 @@
+import {
+  hasEnoughAcceptances,
+  MIN_PARTICIPANT_COUNT,
+} from '../../../common/api/challengeRules';
 import type {ChallengeStatus} from '../../../common/api/challenges';
 import {getSeason, getSeasonNumber} from '../../../common/api/seasons';
 import {getDayInTimeZone} from '../../../common/day';
@@ -11,11 +15,9 @@ import {
 import type {ChallengeState, ResultState} from './challengeState';
 import {computeWinnerIds} from './scoring';
 
-export const MIN_PARTICIPANT_COUNT = 2;
-
 const LATE_SCORE_WINDOW_MS = 48 * HOUR_MS;
 
-export interface Transition {
+interface Transition {
   /** Unanswered invitations expire when this is no longer `pending`. */
   status: ChallengeStatus;
   lastSeason: number | null;
@@ -85,7 +87,7 @@ export function computeTransition(
       return {status, lastSeason, newResults: [], nextTransitionAt: startTime};
     }
   }
-  if (listAcceptedParticipants(challenge).length < MIN_PARTICIPANT_COUNT) {
+  if (!hasEnoughAcceptances(participants)) {
     return {
       status: 'cancelled',
       lastSeason: countPublishedSeasons(challenge) + 1,

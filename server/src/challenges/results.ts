@@ -50,29 +50,29 @@ export async function publishResults(
 }
 
 /**
- * Updates each published result whose leaders differ between the scores `before` and
- * `after` an upload. Its feed items read the same row.
+ * Updates each published result whose leaders differ between `previousChallenge` and
+ * `challenge`. Its feed items read the same row.
  */
 export async function reviseResults(
   context: TransactionContext,
-  before: ChallengeState,
-  after: ChallengeState,
+  previousChallenge: ChallengeState,
+  challenge: ChallengeState,
 ): Promise<void> {
   // The totals of winners who have left are deleted, so a late score cannot be compared with them.
-  const revisableResults = after.results.filter(
+  const revisableResults = challenge.results.filter(
     result => result.winnerIds.length > 0,
   );
   for (const {season} of revisableResults) {
-    const previousWinnerIds = computeWinnerIds(before, season);
-    const winnerIds = computeWinnerIds(after, season);
+    const previousWinnerIds = computeWinnerIds(previousChallenge, season);
+    const winnerIds = computeWinnerIds(challenge, season);
     if (winnerIds.join() !== previousWinnerIds.join()) {
       await context
         .transaction('challenge_results')
-        .where({challenge_id: after.id, season})
+        .where({challenge_id: challenge.id, season})
         .update({winner_ids: winnerIds});
       await notifyParticipants(
         context,
-        after,
+        challenge,
         'A late score changed the result.',
       );
     }

@@ -1,6 +1,6 @@
+import {sumAmounts} from '../../../common/api/challengeRules';
 import {getSeason} from '../../../common/api/seasons';
 import {countDaysBetween} from '../../../common/day';
-import {roundAmount} from '../../../common/roundAmount';
 import {listAcceptedUserIds} from './challengeState';
 import type {ChallengeState} from './challengeState';
 
@@ -22,10 +22,6 @@ export function listDailyAmounts(
     }
   }
   return amounts;
-}
-
-export function sumAmounts(amounts: number[]): number {
-  return roundAmount(amounts.reduce((total, amount) => total + amount, 0));
 }
 
 /** Returns every participant with the highest total of `season`. */

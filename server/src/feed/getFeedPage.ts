@@ -23,7 +23,7 @@ const FEED_PAGE_SQL = `
     when 'completion' then (
       select json_build_object(
         'user', ${ACTOR_SQL}, 'ringName', name, 'colorHex', color_hex,
-        'unit', unit, 'day', day, 'value', value, 'goal', goal
+        'unit', unit, 'day', day, 'value', value
       )
       from snapshots where id = item.snapshot_id
     )

@@ -12,6 +12,7 @@ import {runInTransaction} from '../context';
 import type {ServerContext, TransactionContext} from '../context';
 import {addFeedItems} from '../feed/addFeedItems';
 import {ApiError} from '../http/ApiError';
+import {insertWithClientId} from '../insertWithClientId';
 import {enqueuePush} from '../pushes/pushService';
 import {
   findFriendshipBetween,
@@ -72,20 +73,13 @@ async function insertRequest(
   addresseeId: string,
 ): Promise<void> {
   const {transaction, now} = context;
-  const insertedRows = await transaction('friendships')
-    .insert({
-      id,
-      requester_id: requester.userId,
-      addressee_id: addresseeId,
-      status: 'pending',
-      created_at: now,
-    })
-    .onConflict('id')
-    .ignore()
-    .returning('id');
-  if (insertedRows.length === 0) {
-    throw new ApiError('idConflict');
-  }
+  await insertWithClientId(transaction, 'friendships', {
+    id,
+    requester_id: requester.userId,
+    addressee_id: addresseeId,
+    status: 'pending',
+    created_at: now,
+  });
   // Adding a blocked user's code is how the requester unblocks them.
   await transaction('blocks')
     .where({blocker_id: requester.userId, blocked_id: addresseeId})

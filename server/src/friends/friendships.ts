@@ -22,7 +22,7 @@ export function findFriendshipById(
   return database('friendships').where({id}).first(FRIENDSHIP_COLUMNS);
 }
 
-/** Two users have at most one row, whichever of them asked. */
+/** Two users have at most one row, whichever of them is the requester. */
 export function findFriendshipBetween(
   database: Knex,
   userId: string,

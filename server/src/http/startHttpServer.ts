@@ -7,7 +7,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than the 60-second idle timeout of common load balancers, which reuse connections.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections and waits for the requests in progress. */
   stop(): Promise<void>;

@@ -13,7 +13,7 @@ export interface JobData {
 export type JobName = keyof JobData;
 
 const QUEUES: (PgBoss.Queue & {name: JobName})[] = [
-  // The next periodic run takes the place of a retry.
+  // The next periodic run replaces a retry.
   {name: 'advanceChallenges', retryLimit: 0},
   {name: 'deleteExpiredRows', retryLimit: 0},
   // Apple asks for 15 minutes between an APNs server error and the retry.

@@ -77,7 +77,7 @@ async function pollQueue(
   }
 }
 
-export interface JobWorker {
+interface JobWorker {
   /** Waits for the jobs in progress. */
   stop(): Promise<void>;
 }

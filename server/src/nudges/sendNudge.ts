@@ -1,7 +1,4 @@
-import type {
-  SendNudgeRequest,
-  SendNudgeResponse,
-} from '../../../common/api/nudges';
+import type {SendNudgeRequest} from '../../../common/api/nudges';
 import type {Profile} from '../../../common/api/profile';
 import {getDayInTimeZone} from '../../../common/day';
 import type {Day} from '../../../common/day';
@@ -13,6 +10,7 @@ import type {ServerContext, TransactionContext} from '../context';
 import {addFeedItems} from '../feed/addFeedItems';
 import {findFriendshipBetween} from '../friends/friendships';
 import {ApiError} from '../http/ApiError';
+import {insertWithClientId} from '../insertWithClientId';
 import {enqueuePush} from '../pushes/pushService';
 
 async function insertNudge(
@@ -27,21 +25,14 @@ async function insertNudge(
     .where({owner_id: toId, ring_id: ringId})
     .orderBy('day', 'desc')
     .first('name');
-  const insertedRows = await transaction('nudges')
-    .insert({
-      id,
-      from_id: sender.userId,
-      to_id: toId,
-      ring_id: ring ? ringId : null,
-      sender_day: senderDay,
-      sent_at: now,
-    })
-    .onConflict('id')
-    .ignore()
-    .returning('id');
-  if (insertedRows.length === 0) {
-    throw new ApiError('idConflict');
-  }
+  await insertWithClientId(transaction, 'nudges', {
+    id,
+    from_id: sender.userId,
+    to_id: toId,
+    ring_id: ring ? ringId : null,
+    sender_day: senderDay,
+    sent_at: now,
+  });
 
   await addFeedItems(context, [toId], {
     type: 'nudge',
@@ -58,12 +49,12 @@ async function insertNudge(
   });
 }
 
-export function sendNudge(
+export async function sendNudge(
   server: ServerContext,
   sender: Profile,
   request: SendNudgeRequest,
-): Promise<SendNudgeResponse> {
-  return runInTransaction(server, async context => {
+): Promise<void> {
+  await runInTransaction(server, async context => {
     const {transaction, now} = context;
     await lockUsers(transaction, [sender.userId]);
     const friendship = await findFriendshipBetween(
@@ -75,23 +66,21 @@ export function sendNudge(
       throw new ApiError('friendNotFound');
     }
 
-    const senderDay = getDayInTimeZone(now, sender.timeZone);
     const pair = {from_id: sender.userId, to_id: request.toId};
-    const nudgeIdsToday = await transaction('nudges')
-      .where({...pair, sender_day: senderDay})
-      .pluck('id');
-    const remainingNudgeCount = DAILY_NUDGE_LIMIT - nudgeIdsToday.length;
     const storedNudge = await transaction('nudges')
       .where({...pair, id: request.id})
       .first();
     if (storedNudge) {
-      return {remainingNudgeCount};
-    }
-    if (remainingNudgeCount === 0) {
-      throw new ApiError('nudgeLimitReached');
+      return;
     }
 
+    const senderDay = getDayInTimeZone(now, sender.timeZone);
+    const nudgeIdsToday = await transaction('nudges')
+      .where({...pair, sender_day: senderDay})
+      .pluck('id');
+    if (nudgeIdsToday.length >= DAILY_NUDGE_LIMIT) {
+      throw new ApiError('nudgeLimitReached');
+    }
     await insertNudge(context, sender, senderDay, request);
-    return {remainingNudgeCount: remainingNudgeCount - 1};
   });
 }

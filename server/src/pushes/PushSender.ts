@@ -14,7 +14,7 @@ export interface Push extends PushContent {
   environment: DeviceTokenRequest['environment'];
 }
 
-export type PushResult =
+type PushResult =
   | {status: 'delivered'}
   | {status: 'unregistered'; unregisteredAt: Date}
   | {status: 'refused'; reason: string};

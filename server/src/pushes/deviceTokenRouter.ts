@@ -1,37 +1,8 @@
 import {Router} from 'express';
 import {deviceTokenSchema} from '../../../common/api/deviceTokens';
-import type {DeviceTokenRequest} from '../../../common/api/deviceTokens';
-import {runInTransaction} from '../context';
 import type {ServerContext} from '../context';
 import {validateInput} from '../http/validation';
-
-/** An auth session has one device token, and a device token one auth session. */
-async function registerDeviceToken(
-  server: ServerContext,
-  authTokenHash: string,
-  {token, environment}: DeviceTokenRequest,
-): Promise<void> {
-  await runInTransaction(server, async ({transaction, now}) => {
-    // Deleting the row also cancels the pushes for this device's previous account.
-    await transaction('device_tokens')
-      .where({token})
-      .whereNot('auth_token_hash', authTokenHash)
-      .delete();
-    await transaction('device_tokens')
-      .where('auth_token_hash', authTokenHash)
-      .whereNot({token})
-      .delete();
-    await transaction('device_tokens')
-      .insert({
-        token,
-        environment,
-        auth_token_hash: authTokenHash,
-        registered_at: now,
-      })
-      .onConflict('token')
-      .merge();
-  });
-}
+import {registerDeviceToken} from './registerDeviceToken';
 
 export function createDeviceTokenRouter(server: ServerContext): Router {
   const router = Router();
