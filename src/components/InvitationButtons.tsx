@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {SPACING} from '../theme/subjects';
+import {SPACING} from '../theme/metrics';
 import {Button} from './Button';
 
 interface InvitationButtonsProps {
