@@ -48,7 +48,9 @@ describe.each([
   });
 
   it('does not reach a friend while the phone is offline', async () => {
-    expect(await fetchVisibleRings(friend)).toMatchObject([{value: 0}]);
+    expect(await runInApp(() => fetchVisibleRings(friend))).toMatchObject([
+      {value: 0},
+    ]);
   });
 
   it('reaches a friend once the phone is online', async () => {
@@ -57,6 +59,8 @@ describe.each([
       await waitForEmptyQueue(app);
     });
 
-    expect(await fetchVisibleRings(friend)).toMatchObject([{value: 10}]);
+    expect(await runInApp(() => fetchVisibleRings(friend))).toMatchObject([
+      {value: 10},
+    ]);
   });
 });

@@ -11,6 +11,7 @@ import {
   startFriendStores,
 } from '../support/challengeStores';
 import {waitForSync} from '../support/friendScreens';
+import {runInApp} from '../support/renderApp';
 import {setUpTestServer} from '../support/setUpTestServer';
 import {pressButton} from '../support/userActions';
 
@@ -54,7 +55,9 @@ it('lets the creator make season 2 the last', async () => {
   await pressButton('Stop');
   await waitForSync(app);
 
-  expect(await fetchChallenges(stores.ben)).toMatchObject([{lastSeason: 2}]);
+  expect(await runInApp(() => fetchChallenges(stores.ben))).toMatchObject([
+    {lastSeason: 2},
+  ]);
 });
 
 it('does not offer the opponent to stop the recurrence', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {seedCounter} from '../support/seedRings';
-import {pressButton} from '../support/userActions';
+import {pressButton, pressInModal} from '../support/userActions';
 
 let app;
 
@@ -27,7 +27,7 @@ it('keeps its value across a relaunch', async () => {
 
 it('returns to the start value after a confirmed reset', async () => {
   await pressButton('Reset Life');
-  await pressButton('Reset');
+  await pressInModal('button', 'Reset');
 
   expect(await screen.findByText('20')).toBeVisible();
 });
@@ -43,7 +43,7 @@ it('resets every counter with Reset all', async () => {
   await pressButton('Add 1 to Poison');
 
   await pressButton('Reset all');
-  await pressButton('Reset');
+  await pressInModal('button', 'Reset');
 
   expect(await screen.findAllByText(/^(20|3)$/)).toHaveLength(2);
 });

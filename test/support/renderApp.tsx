@@ -25,8 +25,9 @@ export function runInApp(operation = () => {}) {
   return act(async () => {
     const result = await operation();
     await waitForListeners();
-    // Redux Toolkit notifies subscribers of a query's result in the next frame.
-    await new Promise(requestAnimationFrame);
+    // Redux Toolkit notifies subscribers of a query's result in the next
+    // animation frame, which Jest implements as a timer.
+    await setTimeout(0);
     return result;
   });
 }
@@ -44,6 +45,7 @@ export async function launchApp(services) {
   render(<App runtime={runtime} nativeViews={testNativeViews} />);
   await runInApp(runtime.load);
   // The navigator has mounted by now, and reads the initial URL.
+  await runInApp();
   await waitForTabTransition();
 
   const {store} = runtime.getState();

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {waitForSync} from '../../../test/support/friendScreens';
+import {runInApp} from '../../../test/support/renderApp';
 import {renderSignedInApp} from '../../../test/support/renderSignedInApp';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
 import {
@@ -64,5 +65,5 @@ it('deletes the account after confirmation', async () => {
   await pressButton('Delete');
 
   await screen.findByText(/^Account deleted/);
-  expect(await server.database('users')).toEqual([]);
+  expect(await runInApp(() => server.database('users'))).toEqual([]);
 });

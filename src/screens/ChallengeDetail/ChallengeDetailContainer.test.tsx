@@ -84,7 +84,7 @@ it('leaves the challenge and returns to the list', async () => {
   await waitForSync(app);
 
   expect(await screen.findByText('No challenges yet')).toBeOnTheScreen();
-  expect(await fetchChallenges(ben)).toEqual([]);
+  expect(await runInApp(() => fetchChallenges(ben))).toEqual([]);
 });
 
 it('starts a rematch with the same people and length', async () => {
@@ -111,7 +111,7 @@ it('adds to the earlier scores with a ring chosen on a new phone', async () => {
   await pressButton('Add 1 to Pushups');
   await waitForSync(app);
 
-  expect(await fetchDailyAmounts(newPhone)).toEqual([20, 1, 0]);
+  expect(await runInApp(() => fetchDailyAmounts(newPhone))).toEqual([20, 1, 0]);
 });
 
 it('explains a link to an unknown challenge', async () => {

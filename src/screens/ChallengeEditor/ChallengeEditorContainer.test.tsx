@@ -5,6 +5,7 @@ import {
   startFriendStores,
 } from '../../../test/support/challengeStores';
 import {setSwitch, waitForSync} from '../../../test/support/friendScreens';
+import {runInApp} from '../../../test/support/renderApp';
 import {seedRing} from '../../../test/support/seedRings';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
 import {startSignedInStore} from '../../../test/support/startSignedInStore';
@@ -32,7 +33,7 @@ it('sends the chosen length, start date and recurrence', async () => {
   await pressButton('Send challenge');
   await waitForSync(app);
 
-  expect(await fetchChallenges(ben)).toMatchObject([
+  expect(await runInApp(() => fetchChallenges(ben))).toMatchObject([
     {days: 8, startDay: '2027-01-10', recurring: true},
   ]);
 });
@@ -47,7 +48,7 @@ it('shows an error when no friend is chosen', async () => {
   expect(screen.getAllByText('Choose at least one friend.')).not.toHaveLength(
     0,
   );
-  expect(await fetchChallenges(maya)).toEqual([]);
+  expect(await runInApp(() => fetchChallenges(maya))).toEqual([]);
 });
 
 it.each([
@@ -65,7 +66,9 @@ it.each([
     await pressButton(answer);
     await waitForSync(app);
 
-    expect(await fetchChallenges(maya)).toHaveLength(expectedCount);
+    expect(await runInApp(() => fetchChallenges(maya))).toHaveLength(
+      expectedCount,
+    );
   },
 );
 
@@ -102,7 +105,7 @@ describe('without Pro', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('14 days')).toBeOnTheScreen();
-    expect(await fetchChallenges(ben)).toEqual([]);
+    expect(await runInApp(() => fetchChallenges(ben))).toEqual([]);
   });
 
   it('sends the draft after the purchase', async () => {
@@ -112,6 +115,8 @@ describe('without Pro', () => {
     await screen.findByText('Waiting for Maya');
     await waitForSync(app);
 
-    expect(await fetchChallenges(ben)).toMatchObject([{days: 14}]);
+    expect(await runInApp(() => fetchChallenges(ben))).toMatchObject([
+      {days: 14},
+    ]);
   });
 });

@@ -7,6 +7,7 @@ import {
   startFriendStores,
 } from '../../../test/support/challengeStores';
 import {pullToRefresh, waitForSync} from '../../../test/support/friendScreens';
+import {runInApp} from '../../../test/support/renderApp';
 import {seedRing} from '../../../test/support/seedRings';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
 import {enterText, pressButton} from '../../../test/support/userActions';
@@ -36,7 +37,7 @@ it('cancels the challenge when its only invitee declines', async () => {
   await waitForSync(app);
 
   expect(screen.getByText('No challenges yet')).toBeOnTheScreen();
-  expect(await fetchChallenges(stores.maya)).toMatchObject([
+  expect(await runInApp(() => fetchChallenges(stores.maya))).toMatchObject([
     {status: 'cancelled'},
   ]);
 });
@@ -88,7 +89,9 @@ it.each([
     await pressButton(answer);
     await waitForSync(app);
 
-    expect(await fetchChallenges(stores.ben)).toMatchObject([{ringId}]);
+    expect(await runInApp(() => fetchChallenges(stores.ben))).toMatchObject([
+      {ringId},
+    ]);
   },
 );
 

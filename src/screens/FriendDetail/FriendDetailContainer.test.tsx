@@ -58,9 +58,9 @@ describe('Nudge', () => {
     await pressButton('Nudge about Pushups');
     await waitForSync(maya);
 
-    expect(await fetchFeedPayloads(ben, 'nudge')).toMatchObject([
-      {ring: {name: 'Pushups'}},
-    ]);
+    expect(await runInApp(() => fetchFeedPayloads(ben, 'nudge'))).toMatchObject(
+      [{ring: {name: 'Pushups'}}],
+    );
   });
 
   it('is sent after a free user buys Pro', async () => {
@@ -105,7 +105,7 @@ describe('Remove friend', () => {
     await confirmRemoval();
     await waitForSync(maya);
 
-    expect((await fetchFriends(ben)).friends).toEqual([]);
+    expect((await runInApp(() => fetchFriends(ben))).friends).toEqual([]);
   });
 
   it('updates the list while offline', async () => {
@@ -126,7 +126,7 @@ it('reports a friend with the chosen reason', async () => {
   await pressButton('Spam');
   await waitForSync(maya);
 
-  expect(await server.database('reports')).toMatchObject([
+  expect(await runInApp(() => server.database('reports'))).toMatchObject([
     {reported_id: ben.userId, reason: 'spam'},
   ]);
 });

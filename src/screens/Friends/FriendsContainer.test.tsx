@@ -132,7 +132,7 @@ describe('requests', () => {
     await pressButton('Decline Ben');
     await waitForSync(maya);
 
-    expect(await fetchFriends(ben)).toMatchObject({
+    expect(await runInApp(() => fetchFriends(ben))).toMatchObject({
       friends: [],
       outgoingRequests: [],
     });
@@ -157,7 +157,9 @@ describe('requests', () => {
     await pressButton('Cancel request to Ben');
     await waitForSync(maya);
 
-    expect((await fetchFriends(ben)).incomingRequests).toEqual([]);
+    expect((await runInApp(() => fetchFriends(ben))).incomingRequests).toEqual(
+      [],
+    );
   });
 
   it('stays pending when the sender has reached the free limit', async () => {
@@ -186,7 +188,7 @@ describe('a free user’s fourth friend', () => {
     await pressButton(/^Buy Pro/);
     await waitForSync(maya);
 
-    expect(await fetchFriendNames(ben)).toEqual(['Maya']);
+    expect(await runInApp(() => fetchFriendNames(ben))).toEqual(['Maya']);
   });
 
   it('stays pending after closing the Paywall', async () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {setSwitch, waitForSync} from '../../../test/support/friendScreens';
-import {renderApp} from '../../../test/support/renderApp';
+import {renderApp, runInApp} from '../../../test/support/renderApp';
 import {renderSignedInApp} from '../../../test/support/renderSignedInApp';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
 import {createAccountServices} from '../../../test/support/startSignedInStore';
@@ -12,7 +12,7 @@ const server = setUpTestServer();
 
 async function listUploadedRingNames(app) {
   await waitForSync(app);
-  return server.database('snapshots').pluck('name');
+  return runInApp(() => server.database('snapshots').pluck('name'));
 }
 
 it('shares the ring after the sign-in that it asked for', async () => {
