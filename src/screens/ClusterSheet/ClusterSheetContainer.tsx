@@ -9,9 +9,9 @@ import {FormField} from '../../components/FormField';
 import {Notice} from '../../components/Notice';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TextField} from '../../components/TextField';
+import {selectClusterCapacity} from '../../core/pro/proSelectors';
 import {requireClusterCapacity} from '../../core/pro/proThunks';
 import {createCluster, renameCluster} from '../../core/rings/clusterThunks';
-import {selectIsPro} from '../../core/settings/settingsSlice';
 import type {Cluster, ClusterKind} from '../../domain/ring';
 import {nameSchema} from '../../domain/ringForm';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
@@ -38,7 +38,7 @@ const KIND_HINTS: Record<ClusterKind, string> = {
   session: 'Scores, life totals or sets that you reset yourself.',
 };
 
-const FREE_LIMIT_MESSAGE = `You get ${formatCount(FREE_CLUSTER_LIMIT, 'cluster')} for free. Adding more needs Circlet Pro.`;
+const FREE_LIMIT_MESSAGE = `You’ve used your ${formatCount(FREE_CLUSTER_LIMIT, 'free cluster')}. Adding another needs Circlet Pro.`;
 
 const validationSchema = object({name: nameSchema});
 
@@ -49,7 +49,9 @@ export function ClusterSheetContainer({
   onClose,
 }: ClusterSheetContainerProps): ReactElement {
   const dispatch = useAppDispatch();
-  const isPro = useAppSelector(selectIsPro);
+  const clusterCapacity = useAppSelector(selectClusterCapacity);
+  // Hidden while the sheet closes, when the new cluster has used the capacity.
+  const needsPro = visible && !cluster && clusterCapacity === 0;
 
   async function saveCluster({
     name,
@@ -85,12 +87,11 @@ export function ClusterSheetContainer({
       visible={visible}
       title={cluster ? 'Rename cluster' : 'New cluster'}
       onClose={onClose}>
-      {!cluster && !isPro && (
-        <Notice icon="sparkles" message={FREE_LIMIT_MESSAGE} />
-      )}
+      {needsPro && <Notice icon="sparkles" message={FREE_LIMIT_MESSAGE} />}
       <TextField
         label="Cluster name"
         placeholder="Morning routine"
+        hint="A cluster is a group of rings or counters."
         value={form.values.name}
         error={form.submitCount > 0 ? form.errors.name : undefined}
         onChangeText={form.handleChange('name')}
