@@ -36,7 +36,7 @@ export function ClockSection({services}: SectionProps): ReactElement {
       <p>
         {formatDay(day, 'full')}, {formatTime(time)}.{' '}
         {isServerUpdated
-          ? 'The dev server’s clock moves too.'
+          ? 'The dev server’s clock moves too, and challenges that end stay ended.'
           : 'The dev server didn’t answer, so its clock has not moved.'}
       </p>
       {CLOCK_STEPS.map(({label, durationMs}) => (

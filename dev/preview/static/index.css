@@ -46,6 +46,10 @@ p {
   margin: 0;
   color: var(--secondary-text);
 }
+a {
+  color: var(--accent);
+}
+
 details {
   margin-bottom: 8px;
   border-radius: 16px;

@@ -34,6 +34,11 @@ body,
 * {
   scrollbar-width: none;
 }
+/* Keeps a focused input and its error clear of the header and the tab bar. */
+input {
+  scroll-margin: 100px;
+}
+
 input:focus {
   outline: none;
 }
