@@ -33,10 +33,14 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await runInTransaction(server, async context => {
-    await lockUsers(context.transaction, [userId]);
+    const {transaction} = context;
+    // The foreign key would do this too, but after locking the user: see `lockUsers`.
+    await transaction('purchases')
+      .where('user_id', userId)
+      .update({user_id: null});
+    await lockUsers(transaction, [userId]);
     await leaveAllChallenges(context, userId);
-    const authorizations = await context
-      .transaction('users')
+    const authorizations = await transaction('users')
       .where('id', userId)
       .delete<{refreshToken: string}[]>([
         'apple_refresh_token as refreshToken',

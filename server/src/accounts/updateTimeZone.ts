@@ -1,5 +1,5 @@
 import type {Profile} from '../../../common/api/profile';
-import {selectChallengeIds} from '../challenges/challengeQueries';
+import {rescheduleChallenges} from '../challenges/advanceChallenge';
 import type {TransactionContext} from '../context';
 
 interface TimeZoneUpdate {
@@ -18,26 +18,19 @@ const UPDATE_TIME_ZONE_SQL = `
     and (time_zone_recorded_at is null or time_zone_recorded_at <= :recordedAt)`;
 
 export async function updateTimeZone(
-  {transaction, now}: TransactionContext,
+  context: TransactionContext,
   user: Profile,
   {timeZone, recordedAt}: TimeZoneUpdate,
 ): Promise<void> {
   if (timeZone === user.timeZone) {
     return;
   }
+  const {transaction, now} = context;
   await transaction.raw(UPDATE_TIME_ZONE_SQL, {
     userId: user.userId,
     timeZone,
     recordedAt: recordedAt ?? now,
     now,
   });
-
-  // The time zone moves each transition. A due challenge recomputes its next one.
-  const scheduledChallengeIds = selectChallengeIds(transaction, user.userId)
-    .whereNotNull('next_transition_at')
-    .orderBy('id')
-    .forNoKeyUpdate('challenges');
-  await transaction('challenges')
-    .whereIn('id', scheduledChallengeIds)
-    .update({next_transition_at: now});
+  await rescheduleChallenges(context, user.userId);
 }

@@ -31,7 +31,7 @@ export function findUser(
 
 /**
  * Serializes the transactions of these users, across instances. To avoid deadlocks,
- * a transaction locks users before challenges, each in id order.
+ * a transaction locks purchases, then users, then challenges, each in id order.
  */
 export function lockUsers(
   transaction: Knex.Transaction,

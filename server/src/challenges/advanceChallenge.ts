@@ -49,6 +49,24 @@ export async function lockAndAdvanceChallenge(
   }
 }
 
+/** Makes the user's unfinished challenges due, so that each recomputes its next transition. */
+export async function rescheduleChallenges(
+  {transaction, now}: TransactionContext,
+  userId: string,
+): Promise<void> {
+  // Locks ended challenges too: the caller may lock one next, which would be out of id order.
+  const ids: string[] = await transaction('challenges')
+    .join('challenge_participants', 'challenge_id', 'challenges.id')
+    .where('user_id', userId)
+    .orderBy('id')
+    .forNoKeyUpdate('challenges')
+    .pluck('id');
+  await transaction('challenges')
+    .whereIn('id', ids)
+    .whereNotNull('next_transition_at')
+    .update({next_transition_at: now});
+}
+
 /** A challenge that fails stays due for the next run, and does not delay the others. */
 export async function advanceDueChallenges(
   server: ServerContext,

@@ -4,7 +4,6 @@ import {
   createChallengeSchema,
 } from '../../../common/api/challenges';
 import {uploadScoresSchema} from '../../../common/api/scores';
-import {requirePro} from '../auth/requirePro';
 import {runInTransaction} from '../context';
 import type {ServerContext} from '../context';
 import {validateInput, validatePathId} from '../http/validation';
@@ -22,7 +21,7 @@ export function createChallengeRouter(server: ServerContext): Router {
     response.json(await listChallenges(server, request.user.userId));
   });
 
-  router.post('/challenges', requirePro, async (request, response) => {
+  router.post('/challenges', async (request, response) => {
     const body = validateInput(createChallengeSchema, request.body);
     await createChallenge(server, request.user, body);
     const challenge = await getChallenge(server, request.user.userId, body.id);

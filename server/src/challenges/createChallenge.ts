@@ -69,8 +69,10 @@ export async function createChallenge(
   request: CreateChallengeRequest,
 ): Promise<void> {
   await runInTransaction(server, async context => {
-    await lockUsers(context.transaction, [creator.userId]);
-    // A retry succeeds even after its start day has begun.
+    const [lockedCreator] = await lockUsers(context.transaction, [
+      creator.userId,
+    ]);
+    // A retry succeeds even after a refund, or once its start day has begun.
     const storedChallenge = await context
       .transaction('challenges')
       .where({id: request.id, creator_id: creator.userId})
@@ -79,6 +81,10 @@ export async function createChallenge(
       return;
     }
 
+    // Read under the lock, so that a concurrent refund leaves no challenge recurring.
+    if (!lockedCreator?.pro) {
+      throw new ApiError('proRequired');
+    }
     await validateNewChallenge(context, creator.userId, request);
     await updateTimeZone(context, creator, request);
     await insertChallenge(context, creator.userId, request);

@@ -54,6 +54,9 @@ export async function sendNudge(
   sender: Profile,
   request: SendNudgeRequest,
 ): Promise<void> {
+  if (!sender.pro) {
+    throw new ApiError('proRequired');
+  }
   await runInTransaction(server, async context => {
     const {transaction, now} = context;
     await lockUsers(transaction, [sender.userId]);
