@@ -7,13 +7,11 @@ import {startHttpServer} from '../../server/src/http/startHttpServer';
 import {addFriend, sendNudge} from '../../src/core/friends/friendThunks';
 import {logAmount} from '../../src/core/rings/logThunks';
 import {selectRingProgress} from '../../src/core/rings/ringSelectors';
-import {setRingSharing} from '../../src/core/rings/ringThunks';
 import {fetchFeedPayloads, fetchVisibleRings} from '../support/friendActivity';
-import {seedRing} from '../support/seedRings';
 import {setUpTestServer} from '../support/setUpTestServer';
 import {makeFriends, signInTestUser} from '../support/signInTestUser';
 import {
-  startSignedInStore,
+  startSharingStore,
   waitForEmptyQueue,
 } from '../support/startSignedInStore';
 import {startTestStore} from '../support/startTestStore';
@@ -50,12 +48,9 @@ async function expectWritesDeliveredOnce() {
 beforeEach(async () => {
   listener = await startListener(0);
   const url = `http://${LOOPBACK_HOST}:${listener.port}`;
-  maya = await startSignedInStore({url}, 'Maya', {pro: true});
+  maya = await startSharingStore({url}, 'Maya', {pro: true});
   ben = await signInTestUser(server, 'Ben');
   await makeFriends(ben, maya);
-  await seedRing(maya);
-  await maya.dispatch(setRingSharing(['pushups'], true));
-  await waitForEmptyQueue(maya);
 });
 
 afterEach(() => listener.stop());

@@ -7,7 +7,11 @@ import {challengesApi} from '../../src/services/challenges.api';
 import {requireSuccess} from './createApiClient';
 import {seedRing} from './seedRings';
 import {makeFriends} from './signInTestUser';
-import {startSignedInStore, waitForEmptyQueue} from './startSignedInStore';
+import {
+  dispatchAndSync,
+  startSignedInStore,
+  waitForEmptyQueue,
+} from './startSignedInStore';
 
 export const NEW_CHALLENGE = {
   id: 'challenge',
@@ -64,9 +68,8 @@ export async function moveAllToDay(server, stores, day, time = '09:00') {
   }
 }
 
-export async function logAndUpload(store, amount) {
-  await store.dispatch(logAmount('pushups', amount));
-  await waitForEmptyQueue(store);
+export function logAndUpload(store, amount) {
+  return dispatchAndSync(store, logAmount('pushups', amount));
 }
 
 /** Maya logs 30 and Ben 20 on each day of the first season. */

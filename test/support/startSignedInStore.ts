@@ -1,9 +1,11 @@
 import {buildFakeSignedTransaction} from '../../dev/testAccounts';
 import {signIn} from '../../src/core/account/authThunks';
+import {setRingSharing} from '../../src/core/rings/ringThunks';
 import {selectQueuedRequests} from '../../src/core/syncQueue/syncQueueSelectors';
 import {waitUntil} from '../../src/core/waitUntil';
 import {createApiClient} from './createApiClient';
 import {createTestServices} from './createTestServices';
+import {seedRing} from './seedRings';
 import {startTestStore, waitForListeners} from './startTestStore';
 
 /** Returns the services of a phone that reaches `server`, with the Apple Account of `signInTestUser(server, name)`. */
@@ -42,6 +44,19 @@ export function waitForEmptyQueue(testStore) {
   );
 }
 
+export async function dispatchAndSync(testStore, thunk) {
+  await testStore.dispatch(thunk);
+  await waitForEmptyQueue(testStore);
+}
+
+/** Stops the store, and returns a new one on the same services once its queue is empty. */
+export async function relaunchAndSync({services, stop}) {
+  await stop();
+  const relaunchedStore = await startTestStore(services);
+  await waitForEmptyQueue(relaunchedStore);
+  return relaunchedStore;
+}
+
 /** Signs the store in. Returns the same fields as `signInTestUser`. */
 export async function signInStore(testStore) {
   const {dispatch, getState, services} = testStore;
@@ -61,4 +76,12 @@ export async function startSignedInStore(server, name, options = {}) {
     await createAccountServices(server, name, options),
   );
   return {...testStore, ...(await signInStore(testStore))};
+}
+
+/** Starts a signed-in store that shares a Pushups ring. */
+export async function startSharingStore(server, name, options = {}) {
+  const testStore = await startSignedInStore(server, name, options);
+  await seedRing(testStore);
+  await dispatchAndSync(testStore, setRingSharing(['pushups'], true));
+  return testStore;
 }

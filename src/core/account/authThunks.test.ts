@@ -1,11 +1,9 @@
-import {seedRing} from '../../../test/support/seedRings';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
 import {signInTestUser} from '../../../test/support/signInTestUser';
 import {
   createAccountServices,
   signInStore,
-  startSignedInStore,
-  waitForEmptyQueue,
+  startSharingStore,
   waitForState,
 } from '../../../test/support/startSignedInStore';
 import {
@@ -15,7 +13,6 @@ import {
 import {friendsApi} from '../../services/friends.api';
 import {selectFriendsResponse} from '../friends/friendSelectors';
 import {selectRing} from '../rings/ringSelectors';
-import {setRingSharing} from '../rings/ringThunks';
 import {selectIsPro} from '../settings/settingsSlice';
 import {selectToast} from '../toast/toastSlice';
 import {selectAccountStatus, signedOut} from './accountSlice';
@@ -31,14 +28,6 @@ function listUserNames() {
 /** Resolves when the app next deletes its token. */
 function waitForTokenDeletion({tokenStore}) {
   return new Promise(resolve => tokenStore.onDelete(resolve));
-}
-
-async function startSharingStore(options?) {
-  const maya = await startSignedInStore(server, 'Maya', options);
-  await seedRing(maya);
-  await maya.dispatch(setRingSharing(['pushups'], true));
-  await waitForEmptyQueue(maya);
-  return maya;
 }
 
 describe('signIn', () => {
@@ -88,7 +77,7 @@ describe('signIn', () => {
 });
 
 it('asks for sign-in when restored app data has no keychain token', async () => {
-  const maya = await startSharingStore();
+  const maya = await startSharingStore(server, 'Maya');
   await maya.stop();
   maya.services.tokenStore.token = null;
 
@@ -102,7 +91,7 @@ describe('after a refused token', () => {
   let maya;
 
   beforeEach(async () => {
-    maya = await startSharingStore();
+    maya = await startSharingStore(server, 'Maya');
     await maya.dispatch(
       friendsApi.endpoints.getFriends.initiate(undefined, {subscribe: false}),
     );
@@ -141,7 +130,7 @@ describe('after a refused token', () => {
 
 describe('token revocation', () => {
   it('deletes the snapshots on sign-out', async () => {
-    const maya = await startSharingStore();
+    const maya = await startSharingStore(server, 'Maya');
 
     maya.dispatch(signedOut());
     await waitForTokenDeletion(maya.services);
@@ -150,7 +139,7 @@ describe('token revocation', () => {
   });
 
   it('completes an offline sign-out on reconnection', async () => {
-    const maya = await startSharingStore();
+    const maya = await startSharingStore(server, 'Maya');
     maya.services.network.setOnline(false);
     maya.dispatch(signedOut());
     await waitForListeners();
@@ -177,7 +166,9 @@ describe('token revocation', () => {
 
 describe('deleteAccount', () => {
   it('keeps the rings, unshared, and Pro', async () => {
-    const {dispatch, getState} = await startSharingStore({pro: true});
+    const {dispatch, getState} = await startSharingStore(server, 'Maya', {
+      pro: true,
+    });
 
     await dispatch(deleteAccount());
 
@@ -186,7 +177,10 @@ describe('deleteAccount', () => {
   });
 
   it('stays signed in without a connection', async () => {
-    const {dispatch, getState, services} = await startSharingStore();
+    const {dispatch, getState, services} = await startSharingStore(
+      server,
+      'Maya',
+    );
     services.network.setOnline(false);
 
     await dispatch(deleteAccount());
