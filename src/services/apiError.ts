@@ -32,6 +32,14 @@ export function isRefusal(error: unknown): error is ApiError {
   );
 }
 
+/** Returns whether a retryable `error` can persist for one request while others succeed. */
+export function isRequestSpecificError(error: unknown): boolean {
+  return (
+    isApiError(error) &&
+    (error.code === 'internalError' || error.code === 'rateLimited')
+  );
+}
+
 /** Returns the text to show for a caught value or an RTK Query `error`. */
 export function getApiErrorMessage(error: unknown): string {
   return isApiError(error)

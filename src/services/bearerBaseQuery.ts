@@ -14,10 +14,15 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** The server answered 401 to the token that is currently stored. */
 export const tokenRefused = createAction('account/tokenRefused');
 
+/** The server sends an empty body only with 204. An empty 200 came from a proxy or a captive portal. */
+function isSuccessResponse(response: Response, body: unknown): boolean {
+  return response.status === 204 || (response.ok && body !== null);
+}
+
 function convertToApiError({status, data}: FetchBaseQueryError): ApiError {
   const {code, message} = (data ?? {}) as Partial<ApiErrorBody>;
   // A response without an ApiErrorBody came from a proxy or a captive portal.
-  return typeof status === 'number' && code && message
+  return typeof status === 'number' && typeof code === 'string' && message
     ? {status, code, message}
     : NETWORK_ERROR;
 }
@@ -34,6 +39,7 @@ export const bearerBaseQuery: BaseQueryFn<
     fetchFn: network.fetch,
     headers: token === null ? {} : {authorization: `Bearer ${token}`},
     timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: isSuccessResponse,
   });
 
   const result = await sendRequest(request, queryApi, extraOptions);

@@ -1,6 +1,6 @@
 import type {ApiTag} from './api';
 
-export interface RequestOptions {
+interface RequestOptions {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   body?: unknown;
@@ -14,8 +14,8 @@ export interface RequestOptions {
   expiry?: {lifetimeMs: number; message?: string};
 }
 
-export interface RequestContext {
-  /** The time of queueing. It never decreases, even if the clock is set back. */
+interface RequestContext {
+  /** The time of queueing. It increases with each request, even if the clock is set back. */
   recordedAt: string;
   timeZone: string;
 }
@@ -33,6 +33,9 @@ export interface QueuedRequest<Argument = unknown> extends RequestOptions {
   kind: string;
   argument: Argument;
   queuedAt: string;
+  recordedAt: string;
+  /** The number of attempts that ended in a request-specific error. */
+  errorCount: number;
 }
 
 export function matchesDefinition<Argument>(

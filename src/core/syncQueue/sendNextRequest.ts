@@ -1,5 +1,9 @@
 import {api} from '../../services/api';
-import {isRefusal, type ApiError} from '../../services/apiError';
+import {
+  isRefusal,
+  isRequestSpecificError,
+  type ApiError,
+} from '../../services/apiError';
 import type {QueuedRequest} from '../../services/queuedRequest';
 import {syncQueueApi} from '../../services/syncQueue.api';
 import {selectIsSignedIn} from '../account/accountSlice';
@@ -7,13 +11,17 @@ import type {AppThunk} from '../storeTypes';
 import {toastShown} from '../toast/toastSlice';
 import {selectQueue, selectQueuedRequests} from './syncQueueSelectors';
 import {
+  requestErrorCounted,
   requestRefused,
   requestsDiscarded,
   requestSucceeded,
 } from './syncQueueSlice';
 
-/** `settled` removed a request, `failed` kept it for a retry, and `idle` had nothing to send. */
-export type SendOutcome = 'settled' | 'failed' | 'idle';
+/** After this many request-specific errors, a request no longer blocks later ones. */
+const MAX_BLOCKING_ERROR_COUNT = 5;
+
+/** `proceed` allows the next request, `blocked` needs a retry first, and `idle` had nothing to send. */
+export type SendOutcome = 'proceed' | 'blocked' | 'idle';
 
 function discardExpiredRequests(): AppThunk {
   return (dispatch, getState, {clock}) => {
@@ -40,15 +48,20 @@ function dropRefusedRequest(request: QueuedRequest, error: ApiError): AppThunk {
   };
 }
 
-/** Sends the oldest request that has not expired. */
-export function sendNextRequest(): AppThunk<Promise<SendOutcome>> {
+/** Sends the oldest unexpired request that is not in `attemptedIds`, and adds its id. */
+export function sendNextRequest(
+  attemptedIds: Set<string>,
+): AppThunk<Promise<SendOutcome>> {
   return async (dispatch, getState) => {
     dispatch(discardExpiredRequests());
-    const [request] = selectQueuedRequests(getState());
+    const request = selectQueuedRequests(getState()).find(
+      ({id}) => !attemptedIds.has(id),
+    );
     if (request === undefined || !selectIsSignedIn(getState())) {
       return 'idle';
     }
 
+    attemptedIds.add(request.id);
     const {data: response, error} = await dispatch(
       syncQueueApi.endpoints.sendQueuedRequest.initiate(request, {
         track: false,
@@ -58,11 +71,15 @@ export function sendNextRequest(): AppThunk<Promise<SendOutcome>> {
       dispatch(requestSucceeded({request, response}));
     } else if (isRefusal(error)) {
       dispatch(dropRefusedRequest(request, error));
+    } else if (isRequestSpecificError(error)) {
+      const errorCount = request.errorCount + 1;
+      dispatch(requestErrorCounted(request.id));
+      return errorCount < MAX_BLOCKING_ERROR_COUNT ? 'blocked' : 'proceed';
     } else {
-      return 'failed';
+      return 'blocked';
     }
     // A refusal invalidates too: it usually means that the cached data was stale.
     dispatch(api.util.invalidateTags(request.invalidatesTags ?? []));
-    return 'settled';
+    return 'proceed';
   };
 }

@@ -33,14 +33,20 @@ describe('a temporary failure', () => {
     expect(app.listSentUrls()).toEqual(['/first', '/first']);
   });
 
-  it.each([200, 403, 502])(
-    'keeps the request after an HTML page with status %i',
-    async status => {
-      await app.respond(new Response('<h1>Hotel Wi-Fi</h1>', {status}));
+  it.each([
+    [200, '<h1>Hotel Wi-Fi</h1>'],
+    [200, ''],
+    [401, '<h1>Hotel Wi-Fi</h1>'],
+    [403, '<h1>Hotel Wi-Fi</h1>'],
+    [403, '{"code": 403, "message": "Forbidden"}'],
+    [502, '<h1>Bad Gateway</h1>'],
+  ])('retries after a proxy answers %i with %j', async (status, body) => {
+    await app.respond(new Response(body, {status}));
 
-      expect(app.listQueuedUrls()).toEqual(['/first']);
-    },
-  );
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(app.listSentUrls()).toEqual(['/first', '/first']);
+  });
 
   it('retries after the request timeout', async () => {
     await jest.advanceTimersByTimeAsync(15_000 + 2000);
@@ -77,6 +83,52 @@ describe('a temporary failure', () => {
     await waitForListeners();
 
     expect(app.listSentUrls()).toEqual(['/first', '/first']);
+  });
+});
+
+describe('a request that fails five times', () => {
+  async function failFiveTimes(status, code) {
+    await app.respond(buildErrorResponse(status, code));
+    for (let retryCount = 0; retryCount < 4; retryCount++) {
+      app.services.lifecycle.emitForeground();
+      await app.respond(buildErrorResponse(status, code));
+    }
+  }
+
+  beforeEach(() => app.enqueue('/second'));
+
+  it.each([
+    [429, 'rateLimited'],
+    [500, 'internalError'],
+  ])('does not block the next request after %i %s', async (status, code) => {
+    await failFiveTimes(status, code);
+
+    expect(app.listSentUrls().slice(4)).toEqual(['/first', '/second']);
+  });
+
+  it('is retried after the next request', async () => {
+    await failFiveTimes(500, 'internalError');
+    await app.respond();
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(app.listSentUrls().slice(5)).toEqual(['/second', '/first']);
+  });
+
+  it('does not delay a request that is queued later', async () => {
+    await failFiveTimes(500, 'internalError');
+    await app.respond();
+
+    await app.enqueue('/third');
+    await app.respond(buildErrorResponse(500, 'internalError'));
+
+    expect(app.listSentUrls().at(-1)).toBe('/third');
+  });
+
+  it('keeps the order while the server is unavailable', async () => {
+    await failFiveTimes(503, 'serviceUnavailable');
+
+    expect(app.listSentUrls()).not.toContain('/second');
   });
 });
 

@@ -2,20 +2,29 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {responseReceived} from '../../services/cacheResponse';
 import type {Unsubscribe} from '../../services/Unsubscribe';
 import {createSerialTask} from '../../utils/createSerialTask';
-import {signedIn} from '../account/accountSlice';
+import {selectIsSignedIn, signedIn} from '../account/accountSlice';
 import type {ListenerContext} from '../storeTypes';
 import {computeRetryDelay} from './computeRetryDelay';
 import {sendNextRequest, type SendOutcome} from './sendNextRequest';
-import {requestAwaited, requestQueued, sendingStopped} from './syncQueueSlice';
+import {selectQueuedRequests} from './syncQueueSelectors';
+import {
+  requestAwaited,
+  requestQueued,
+  requestRefused,
+  requestSucceeded,
+  sendingStopped,
+} from './syncQueueSlice';
 
 /** Sends the queued requests one at a time, in order. */
 export function startSyncQueueListeners({
   dispatch,
+  getState,
   services,
   startListening,
 }: ListenerContext): Unsubscribe[] {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isBlocked = false;
   let isStopped = false;
 
   function cancelRetry(): void {
@@ -24,27 +33,36 @@ export function startSyncQueueListeners({
   }
 
   function scheduleRetry(): void {
+    failureCount += 1;
     const delayMs = computeRetryDelay(failureCount, Math.random());
     retryTimer = setTimeout(drainQueue, delayMs);
   }
 
   const drainQueue = createSerialTask(async () => {
     cancelRetry();
-    let outcome: SendOutcome = 'settled';
-    while (outcome === 'settled' && !isStopped) {
-      outcome = await dispatch(sendNextRequest());
-      failureCount = outcome === 'failed' ? failureCount + 1 : 0;
+    const attemptedIds = new Set<string>();
+    let outcome: SendOutcome = 'proceed';
+    while (outcome === 'proceed' && !isStopped) {
+      outcome = await dispatch(sendNextRequest(attemptedIds));
     }
-    if (outcome === 'failed' && !isStopped) {
+    isBlocked = outcome === 'blocked';
+    const hasRequests = selectQueuedRequests(getState()).length > 0;
+    if (hasRequests && selectIsSignedIn(getState()) && !isStopped) {
       scheduleRetry();
     }
     dispatch(sendingStopped());
   });
 
   startListening({
+    matcher: isAnyOf(requestRefused, requestSucceeded),
+    effect: () => {
+      failureCount = 0;
+    },
+  });
+  startListening({
     actionCreator: requestQueued,
     effect: () => {
-      if (retryTimer === undefined) {
+      if (!isBlocked || retryTimer === undefined) {
         drainQueue();
       }
     },

@@ -15,13 +15,13 @@ export interface QueueState {
   requests: QueuedRequest[];
   /** The requests whose submitter is waiting, and will show a refusal itself. */
   awaitedRequestIds: string[];
-  latestQueuedAt: string;
+  latestRecordedAt: string;
 }
 
 const initialState: QueueState = {
   requests: [],
   awaitedRequestIds: [],
-  latestQueuedAt: '1970-01-01T00:00:00.000Z',
+  latestRecordedAt: '1970-01-01T00:00:00.000Z',
 };
 
 // Removal is by id, so a response never removes the request that replaced its own.
@@ -45,12 +45,19 @@ const queueSlice = createSlice({
       } else {
         state.requests[replacedIndex] = request;
       }
-      if (request.queuedAt > state.latestQueuedAt) {
-        state.latestQueuedAt = request.queuedAt;
-      }
+      state.latestRecordedAt = request.recordedAt;
     },
     requestAwaited: (state, {payload: requestId}: PayloadAction<string>) => {
       state.awaitedRequestIds.push(requestId);
+    },
+    requestErrorCounted: (
+      state,
+      {payload: requestId}: PayloadAction<string>,
+    ) => {
+      const request = state.requests.find(({id}) => id === requestId);
+      if (request !== undefined) {
+        request.errorCount += 1;
+      }
     },
     requestSucceeded: (
       state,
@@ -76,6 +83,7 @@ const queueSlice = createSlice({
 
 export const {
   requestAwaited,
+  requestErrorCounted,
   requestQueued,
   requestRefused,
   requestsDiscarded,
@@ -83,7 +91,7 @@ export const {
   sendingStopped,
 } = queueSlice.actions;
 
-// One persisted value holds both, so a snapshot is never recorded as queued without its request.
+// One persisted value holds `queue` and `sharing`, so a snapshot is never recorded as queued without its request.
 export const syncQueueReducer = combineReducers({
   queue: queueSlice.reducer,
   sharing: sharingReducer,

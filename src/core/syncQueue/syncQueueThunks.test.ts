@@ -79,12 +79,12 @@ describe('enqueueRequest', () => {
     expect(app.listQueuedUrls()).toEqual([]);
   });
 
-  it('does not decrease recordedAt when the clock is set back', () => {
+  it('increases recordedAt when the clock is set back', () => {
     app.services.clock.setLocalTime('2027-01-04', '08:00');
 
     const request = app.dispatch(enqueueRequest(putSharedRingsRequest, []));
 
-    expect(request.body.recordedAt).toBe('2027-01-04T15:00:00.000Z');
+    expect(request.body.recordedAt).toBe('2027-01-04T15:00:00.001Z');
   });
 });
 

@@ -30,14 +30,19 @@ export function enqueueRequest<Argument>(
 ): AppThunk<QueuedRequest> {
   return (dispatch, getState, {clock}) => {
     const {at: queuedAt, timeZone} = clock.getLocalTime();
-    const {latestQueuedAt} = selectQueue(getState());
-    const recordedAt = queuedAt > latestQueuedAt ? queuedAt : latestQueuedAt;
+    const {latestRecordedAt} = selectQueue(getState());
+    const recordedAt =
+      queuedAt <= latestRecordedAt
+        ? new Date(Date.parse(latestRecordedAt) + 1).toISOString()
+        : queuedAt;
     const request = {
       ...definition.build(argument, {recordedAt, timeZone}),
       id: nanoid(),
       kind: definition.kind,
       argument,
       queuedAt,
+      recordedAt,
+      errorCount: 0,
     };
     if (selectAccountStatus(getState()) !== 'signedOut') {
       dispatch(requestQueued(request));
@@ -89,7 +94,7 @@ export function submitRequest<Argument, Response = unknown>(
 /** Removes the queued requests of `definition` whose argument satisfies `predicate`. */
 export function discardRequests<Argument>(
   definition: RequestDefinition<Argument>,
-  predicate: (argument: Argument) => boolean,
+  predicate: (argument: Argument) => boolean = () => true,
 ): AppThunk {
   return (dispatch, getState) => {
     const requestIds = selectQueuedRequests(getState())
