@@ -24,7 +24,6 @@ export const updateTimeZoneRequest: RequestDefinition<string> = {
     url: '/profile',
     body: {timeZone} satisfies UpdateProfileRequest,
     failureMessage: 'Couldn’t update your time zone.',
-    coalescingKey: 'profile',
     invalidatesTags: ['Friends', 'Challenges'],
   }),
 };

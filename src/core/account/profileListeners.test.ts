@@ -6,10 +6,15 @@ import {
 import {
   createAccountServices,
   signInStore,
+  startSharingStore,
   startSignedInStore,
   waitForEmptyQueue,
 } from '../../../test/support/startSignedInStore';
-import {startTestStore} from '../../../test/support/startTestStore';
+import {
+  startTestStore,
+  waitForListeners,
+} from '../../../test/support/startTestStore';
+import {logAmount} from '../rings/logThunks';
 
 const DEVICE_TOKEN = {token: 'abc123', environment: 'sandbox'};
 
@@ -33,6 +38,20 @@ it('uploads the time zone after travel', async () => {
   maya.services.clock.setTimeZone('Europe/Berlin');
 
   expect((await fetchProfile(maya)).timeZone).toBe('Europe/Berlin');
+});
+
+it('ends with the home time zone after a round trip offline', async () => {
+  const maya = await startSharingStore(server, 'Maya');
+  const {clock, network} = maya.services;
+  network.setOnline(false);
+  clock.setTimeZone('Europe/Berlin');
+  await maya.dispatch(logAmount('pushups', 10));
+  await waitForListeners();
+  clock.setTimeZone('America/Chicago');
+
+  network.setOnline(true);
+
+  expect((await fetchProfile(maya)).timeZone).toBe('America/Chicago');
 });
 
 it('uploads a purchase that preceded sign-in', async () => {

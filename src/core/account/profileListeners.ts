@@ -3,7 +3,7 @@ import type {Unsubscribe} from '../../services/Unsubscribe';
 import {selectLocalTime} from '../clock/clockSlice';
 import {selectIsPro} from '../settings/settingsSlice';
 import type {ListenerContext, RootState} from '../storeTypes';
-import {enqueueRequest} from '../syncQueue/syncQueueThunks';
+import {discardRequests, enqueueRequest} from '../syncQueue/syncQueueThunks';
 import {selectAccount, selectIsSignedIn, signedIn} from './accountSlice';
 import {enqueueDeviceToken, enqueueProTransaction} from './profileThunks';
 
@@ -23,6 +23,8 @@ export function startProfileListeners({
   startListening,
 }: ListenerContext): Unsubscribe[] {
   function enqueueTimeZone(): void {
+    // Queued snapshots and scores carry the previous time zone, so this request must follow them.
+    dispatch(discardRequests(updateTimeZoneRequest));
     dispatch(enqueueRequest(updateTimeZoneRequest, selectTimeZone(getState())));
   }
 
