@@ -10,10 +10,11 @@ import {
 import {seedRing} from '../../../test/support/seedRings';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
 import {
+  dispatchAndSync,
+  relaunchAndSync,
   startSignedInStore,
   waitForEmptyQueue,
 } from '../../../test/support/startSignedInStore';
-import {startTestStore} from '../../../test/support/startTestStore';
 import {setDayValue} from '../rings/historyThunks';
 import {importDeviceEvents, undoEntry} from '../rings/logThunks';
 import {selectRingProgress} from '../rings/ringSelectors';
@@ -23,18 +24,6 @@ const server = setUpTestServer();
 let maya;
 let ben;
 let firstEntry;
-
-async function dispatchAndUpload(write) {
-  await maya.dispatch(write);
-  await waitForEmptyQueue(maya);
-}
-
-async function relaunchStore() {
-  await maya.stop();
-  const relaunchedStore = await startTestStore(maya.services);
-  await waitForEmptyQueue(relaunchedStore);
-  return relaunchedStore;
-}
 
 beforeEach(async () => {
   ({maya, ben} = await startFriendStores(server));
@@ -52,7 +41,7 @@ describe('during the season', () => {
   });
 
   it('uploads an undo', async () => {
-    await dispatchAndUpload(undoEntry(firstEntry));
+    await dispatchAndSync(maya, undoEntry(firstEntry));
 
     expect(await fetchDailyAmounts(maya)).toEqual([0, 0, 0]);
   });
@@ -60,7 +49,7 @@ describe('during the season', () => {
   it('uploads a past-day edit', async () => {
     await moveAllToDay(server, [maya], '2027-01-07');
 
-    await dispatchAndUpload(setDayValue('pushups', '2027-01-06', 45));
+    await dispatchAndSync(maya, setDayValue('pushups', '2027-01-06', 45));
 
     expect(await fetchDailyAmounts(maya)).toEqual([30, 45, 0]);
   });
@@ -68,7 +57,7 @@ describe('during the season', () => {
   it('uploads a negative sum as 0', async () => {
     const entry = buildDeviceEntry({day: '2027-01-05', delta: -40});
 
-    await dispatchAndUpload(importDeviceEvents([entry]));
+    await dispatchAndSync(maya, importDeviceEvents([entry]));
 
     expect(await fetchDailyAmounts(maya)).toEqual([0, 0, 0]);
   });
@@ -84,7 +73,7 @@ describe('during the season', () => {
       const statements = [];
       maya.services.database.onStatement = sql => statements.push(sql);
 
-      await dispatchAndUpload(setDayValue(ringId, '2027-01-05', 5));
+      await dispatchAndSync(maya, setDayValue(ringId, '2027-01-05', 5));
 
       expect(statements.filter(sql => sql.includes('AS amount'))).toHaveLength(
         expectedCount,
@@ -97,13 +86,13 @@ describe('after the last day', () => {
   beforeEach(() => moveAllToDay(server, [maya], '2027-01-08', '00:00'));
 
   it('ignores a past-day edit', async () => {
-    await dispatchAndUpload(setDayValue('pushups', '2027-01-05', 500));
+    await dispatchAndSync(maya, setDayValue('pushups', '2027-01-05', 500));
 
     expect(await fetchDailyAmounts(maya)).toEqual([30, 0, 0]);
   });
 
   it('ignores an undo', async () => {
-    await dispatchAndUpload(undoEntry(firstEntry));
+    await dispatchAndSync(maya, undoEntry(firstEntry));
 
     expect(await fetchDailyAmounts(maya)).toEqual([30, 0, 0]);
   });
@@ -115,7 +104,7 @@ describe('after the last day', () => {
       device: 'watch',
     });
 
-    await dispatchAndUpload(importDeviceEvents([entry]));
+    await dispatchAndSync(maya, importDeviceEvents([entry]));
 
     expect(await fetchDailyAmounts(maya)).toEqual([30, 0, 10]);
   });
@@ -128,7 +117,7 @@ it('keeps the last evening’s entries after eastward travel', async () => {
   await logAndUpload(maya, 10);
 
   maya.services.clock.setTimeZone('Europe/Berlin');
-  await relaunchStore();
+  await relaunchAndSync(maya);
 
   expect(await fetchDailyAmounts(maya)).toEqual([30, 0, 20]);
 });
@@ -136,9 +125,31 @@ it('keeps the last evening’s entries after eastward travel', async () => {
 it('uploads the open scores again at launch', async () => {
   await server.database('challenge_scores').delete();
 
-  await relaunchStore();
+  await relaunchAndSync(maya);
 
   expect(await fetchDailyAmounts(maya)).toEqual([30, 0, 0]);
+});
+
+it('uploads a score that was refused before its day began, on foreground', async () => {
+  server.setNow('2027-01-05T23:50:00-06:00');
+  await maya.moveToDay('2027-01-06', '00:05');
+  await logAndUpload(maya, 10);
+  server.setNow('2027-01-06T00:00:00-06:00');
+
+  maya.services.lifecycle.emitForeground();
+  await waitForEmptyQueue(maya);
+
+  expect(await fetchDailyAmounts(maya)).toEqual([30, 10, 0]);
+});
+
+it('uploads a log made after a clock that was ahead is corrected', async () => {
+  await maya.moveToDay('2027-01-05', '20:00');
+  await logAndUpload(maya, 10);
+  await moveAllToDay(server, [maya], '2027-01-05', '19:58');
+
+  await logAndUpload(maya, 10);
+
+  expect(await fetchDailyAmounts(maya)).toEqual([50, 0, 0]);
 });
 
 it('keeps the scores after sign-in on a phone without the ring', async () => {
@@ -163,7 +174,7 @@ describe('when the cached challenge has been cancelled', () => {
   });
 
   it('shows no error for the upload at launch', async () => {
-    const relaunchedStore = await relaunchStore();
+    const relaunchedStore = await relaunchAndSync(maya);
 
     expect(selectToast(relaunchedStore.getState())).toBeNull();
   });

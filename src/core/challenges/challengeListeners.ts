@@ -13,6 +13,7 @@ import {hasLocalDayChanged} from '../clock/hasLocalDayChanged';
 import {selectRing} from '../rings/ringSelectors';
 import {ringDataLoaded, ringValuesLoaded} from '../rings/ringsSlice';
 import type {ListenerContext, RootState} from '../storeTypes';
+import {onResumeAfterEarlyUpload} from '../syncQueue/onResumeAfterEarlyUpload';
 import {selectQueuedRequests} from '../syncQueue/syncQueueSelectors';
 import {requestQueued} from '../syncQueue/syncQueueSlice';
 import {enqueueRequest} from '../syncQueue/syncQueueThunks';
@@ -43,12 +44,10 @@ function canChangeAnyScore(action: Action): boolean {
 }
 
 /** Keeps the server's scores equal to the day totals of the entered rings. */
-export function startChallengeListeners({
-  dispatch,
-  getState,
-  services: {clock},
-  startListening,
-}: ListenerContext): Unsubscribe[] {
+export function startChallengeListeners(
+  context: ListenerContext,
+): Unsubscribe[] {
+  const {dispatch, getState, services, startListening} = context;
   // Sent scores are not persisted, so each launch queues the open ones again.
   const scoresJsonBySeasonKey = indexUnsentScores(getState());
 
@@ -87,7 +86,8 @@ export function startChallengeListeners({
     if (!ring) {
       return;
     }
-    for (const season of listOpenSeasons(challenge, clock.getLocalTime())) {
+    const now = services.clock.getLocalTime();
+    for (const season of listOpenSeasons(challenge, now)) {
       synchronizeSeason(challenge, ring, season).catch(error =>
         dispatch(showWriteError(error)),
       );
@@ -123,5 +123,8 @@ export function startChallengeListeners({
   });
 
   synchronizeAllChallenges();
-  return [];
+  return onResumeAfterEarlyUpload(context, uploadScoresRequest, () => {
+    scoresJsonBySeasonKey.clear();
+    synchronizeAllChallenges();
+  });
 }

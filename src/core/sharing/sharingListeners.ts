@@ -9,6 +9,7 @@ import {
   selectRingProgress,
 } from '../rings/ringSelectors';
 import type {ListenerContext, RootState} from '../storeTypes';
+import {onResumeAfterEarlyUpload} from '../syncQueue/onResumeAfterEarlyUpload';
 import {enqueueRequest} from '../syncQueue/syncQueueThunks';
 import {showWriteError} from '../toast/showWriteError';
 import {selectSharedRingIds} from './sharingSelectors';
@@ -31,11 +32,8 @@ function listChangedRingIds(
 }
 
 /** Keeps the server's snapshots equal to the shared rings on the phone. */
-export function startSharingListeners({
-  dispatch,
-  getState,
-  startListening,
-}: ListenerContext): Unsubscribe[] {
+export function startSharingListeners(context: ListenerContext): Unsubscribe[] {
+  const {dispatch, getState, startListening} = context;
   // Not persisted, so each launch queues today's snapshots again.
   const todaySnapshotsByRingId = new Map<string, SharedRingSnapshot>();
 
@@ -82,5 +80,9 @@ export function startSharingListeners({
   });
 
   synchronizeAllRings();
-  return [];
+  return onResumeAfterEarlyUpload(
+    context,
+    putSnapshotRequest,
+    synchronizeAllRings,
+  );
 }
