@@ -25,7 +25,7 @@ function removeUser(data: FriendsResponse, userId: string): FriendsResponse {
   };
 }
 
-function applyAnswer(
+function applyFriendRequestResponse(
   data: FriendsResponse,
   requestId: string,
   accept: boolean,
@@ -34,7 +34,7 @@ function applyAnswer(
   if (friendRequest === undefined) {
     return data;
   }
-  const answeredData = removeUser(data, friendRequest.user.userId);
+  const remainingData = removeUser(data, friendRequest.user.userId);
   // The new friend's day and rings are unknown until the next response.
   const newFriend = {
     ...friendRequest.user,
@@ -44,8 +44,8 @@ function applyAnswer(
     remainingNudgeCount: DAILY_NUDGE_LIMIT,
   };
   return accept
-    ? {...answeredData, friends: [...answeredData.friends, newFriend]}
-    : answeredData;
+    ? {...remainingData, friends: [...remainingData.friends, newFriend]}
+    : remainingData;
 }
 
 function applyNudge(data: FriendsResponse, toId: string): FriendsResponse {
@@ -64,7 +64,7 @@ export function applyFriendsRequest(
 ): FriendsResponse {
   if (matchesDefinition(request, respondToFriendRequest)) {
     const {requestId, accept} = request.argument;
-    return applyAnswer(data, requestId, accept);
+    return applyFriendRequestResponse(data, requestId, accept);
   }
   if (matchesDefinition(request, removeFriendRequest)) {
     return removeUser(data, request.argument.friendId);

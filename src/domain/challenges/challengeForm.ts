@@ -19,7 +19,7 @@ export interface ChallengeFormValues {
 }
 
 /** What the form offers. */
-export interface ChallengeFormOptions {
+interface ChallengeFormOptions {
   friendIds: string[];
   rings: DailyRing[];
   today: Day;
