@@ -179,6 +179,17 @@ describe.each([
   });
 });
 
+it('ignores a delayed upload of a ring that was unshared with the clock set ahead', async () => {
+  await alice.put('/shared-rings', {
+    ringIds: [],
+    recordedAt: '2030-01-01T00:00:00.000Z',
+  });
+
+  await shareRing(alice);
+
+  expect(await listVisibleRings(bob, alice)).toEqual([]);
+});
+
 describe('after PUT /shared-rings', () => {
   beforeEach(() =>
     alice.put('/shared-rings', {ringIds: ['water'], recordedAt: NOW}),

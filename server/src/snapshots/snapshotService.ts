@@ -14,8 +14,8 @@ import {syncCompletion} from './syncCompletion';
 const SNAPSHOT_RETENTION_DAY_COUNT = 30;
 
 // The first `where` ignores a write recorded before its ring was unshared; the second,
-// a write older than the stored one. A stored time in the future comes from a wrong
-// device clock, and blocks nothing.
+// a write older than the stored one. A stored snapshot time in the future comes from a
+// wrong device clock, and blocks nothing.
 const UPSERT_SNAPSHOT_SQL = `
   insert into snapshots
     (owner_id, ring_id, day, name, color_hex, unit, value, goal, active, recorded_at)
@@ -25,7 +25,6 @@ const UPSERT_SNAPSHOT_SQL = `
     :ringId = any(shared_ring_ids)
     or shared_rings_recorded_at is null
     or shared_rings_recorded_at <= :recordedAt
-    or shared_rings_recorded_at > :latestDeviceTime
   )
   for share
   on conflict (owner_id, ring_id, day) do update set
