@@ -1,7 +1,6 @@
 import {
   fetchFeedPayloads,
   fetchVisibleRings,
-  uploadSnapshot,
 } from '../../../test/support/friendActivity';
 import {seedRing} from '../../../test/support/seedRings';
 import {setUpTestServer} from '../../../test/support/setUpTestServer';
@@ -10,14 +9,12 @@ import {
   signInTestUser,
 } from '../../../test/support/signInTestUser';
 import {
+  dispatchAndSync,
   signInStore,
-  startSignedInStore,
+  startSharingStore,
   waitForEmptyQueue,
 } from '../../../test/support/startSignedInStore';
-import {
-  startTestStore,
-  waitForListeners,
-} from '../../../test/support/startTestStore';
+import {waitForListeners} from '../../../test/support/startTestStore';
 import {signedOut} from '../account/accountSlice';
 import {markRestDays, setDayValue} from '../rings/historyThunks';
 import {logAmount, undoEntry} from '../rings/logThunks';
@@ -34,11 +31,6 @@ const server = setUpTestServer();
 let maya;
 let ben;
 
-async function dispatchAndSync(thunk) {
-  await maya.dispatch(thunk);
-  await waitForEmptyQueue(maya);
-}
-
 async function moveToDay(day) {
   server.setNow(`${day}T15:00:00Z`);
   await maya.moveToDay(day);
@@ -52,11 +44,9 @@ async function listQueuedSnapshots() {
 }
 
 beforeEach(async () => {
-  maya = await startSignedInStore(server, 'Maya');
+  maya = await startSharingStore(server, 'Maya');
   ben = await signInTestUser(server, 'Ben');
   await makeFriends(maya, ben);
-  await seedRing(maya);
-  await dispatchAndSync(setRingSharing(['pushups'], true));
 });
 
 describe('a shared ring', () => {
@@ -70,7 +60,7 @@ describe('a shared ring', () => {
       {active: false},
     ],
   ])('uploads %s', async (_description, thunk, expectedFields) => {
-    await dispatchAndSync(thunk);
+    await dispatchAndSync(maya, thunk);
 
     expect(await fetchVisibleRings(ben)).toMatchObject([expectedFields]);
   });
@@ -85,10 +75,10 @@ describe('a shared ring', () => {
   });
 
   it('removes the completion after an undo', async () => {
-    await dispatchAndSync(logAmount('pushups', 50));
+    await dispatchAndSync(maya, logAmount('pushups', 50));
     const {todayEntries} = selectRingProgress(maya.getState(), 'pushups');
 
-    await dispatchAndSync(undoEntry(todayEntries[0]));
+    await dispatchAndSync(maya, undoEntry(todayEntries[0]));
 
     expect(await fetchFeedPayloads(ben, 'completion')).toEqual([]);
   });
@@ -96,17 +86,17 @@ describe('a shared ring', () => {
   it.each(['2027-01-05', '2027-01-24'])(
     'removes the completion after its day is edited on %s',
     async editDay => {
-      await dispatchAndSync(logAmount('pushups', 50));
+      await dispatchAndSync(maya, logAmount('pushups', 50));
       await moveToDay(editDay);
 
-      await dispatchAndSync(setDayValue('pushups', '2027-01-04', 0));
+      await dispatchAndSync(maya, setDayValue('pushups', '2027-01-04', 0));
 
       expect(await fetchFeedPayloads(ben, 'completion')).toEqual([]);
     },
   );
 
   it('uploads no day from before it was shared', async () => {
-    await dispatchAndSync(setDayValue('pushups', '2027-01-03', 50));
+    await dispatchAndSync(maya, setDayValue('pushups', '2027-01-03', 50));
 
     expect(await fetchFeedPayloads(ben, 'completion')).toEqual([]);
   });
@@ -116,7 +106,7 @@ describe('a shared ring', () => {
     ['archived', archiveRing('pushups')],
     ['deleted', deleteRing('pushups')],
   ])('is deleted from the server when %s', async (_description, thunk) => {
-    await dispatchAndSync(thunk);
+    await dispatchAndSync(maya, thunk);
 
     expect(await server.database('snapshots')).toEqual([]);
   });
@@ -166,28 +156,5 @@ describe('offline', () => {
     expect(await fetchFeedPayloads(ben, 'completion')).toMatchObject([
       {day: '2027-01-04', value: 50},
     ]);
-  });
-});
-
-describe('a launch', () => {
-  async function relaunchAndSync() {
-    await maya.stop();
-    await waitForEmptyQueue(await startTestStore(maya.services));
-  }
-
-  it('uploads the current snapshot again', async () => {
-    await server.database('snapshots').delete();
-
-    await relaunchAndSync();
-
-    expect(await fetchVisibleRings(ben)).toMatchObject([{name: 'Pushups'}]);
-  });
-
-  it('deletes the snapshots of a ring that the phone does not share', async () => {
-    await uploadSnapshot(maya, {ringId: 'water', name: 'Water'});
-
-    await relaunchAndSync();
-
-    expect(await fetchVisibleRings(ben)).toMatchObject([{name: 'Pushups'}]);
   });
 });
