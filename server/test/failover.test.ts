@@ -4,6 +4,7 @@ import {createTemporaryDatabase} from '../../dev/server/databases';
 import {forkServerProcess} from '../../dev/server/forkServerProcess';
 import {createApiClient} from '../../test/support/createApiClient';
 import {signInTestUser} from '../../test/support/signInTestUser';
+import {terminateConnections} from '../../test/support/terminateConnections';
 import {createLogger} from '../src/createLogger';
 import {connectDatabase} from '../src/database';
 import {addFriends, buildSnapshot, registerDevice} from './support/requests';
@@ -33,13 +34,6 @@ afterAll(async () => {
   await temporaryDatabase.drop();
 });
 
-async function terminateConnections() {
-  await database.raw(
-    `select pg_terminate_backend(pid) from pg_stat_activity
-     where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`,
-  );
-}
-
 /** Retries as the sync queue does, alternating between the instances as a load balancer would. */
 async function putUntilAcknowledged(user, snapshot) {
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
@@ -55,16 +49,16 @@ async function putUntilAcknowledged(user, snapshot) {
   throw new Error(`no acknowledgement in ${MAX_ATTEMPT_COUNT} attempts`);
 }
 
-it('keeps each acknowledged write exactly once while an instance dies and connections drop', async () => {
+it('keeps each acknowledged write exactly once while an instance is killed and connections drop', async () => {
   const viewer = await signInTestUser(instances[0], 'Viewer', {pro: true});
   const users = await addFriends(instances[0], viewer, CLIENT_COUNT);
   await registerDevice(viewer);
   const day = getDayInTimeZone(new Date(), 'UTC');
   const faultsByAcknowledgedCount = new Map([
-    [50, terminateConnections],
+    [50, () => terminateConnections(database)],
     [100, instances[0].kill],
-    [150, terminateConnections],
-    [250, terminateConnections],
+    [150, () => terminateConnections(database)],
+    [250, () => terminateConnections(database)],
   ]);
   const statuses = [];
 
