@@ -35,6 +35,16 @@ export interface AppleSignInButtonProps {
   onPress: () => void;
 }
 
+export interface ContentLoaderProps {
+  animate: boolean;
+  width: string;
+  height: number;
+  backgroundColor: string;
+  foregroundColor: string;
+  /** react-native-svg shapes, which mask the animated gradient. */
+  children: ReactNode;
+}
+
 /** Views that exist only natively. An entry point passes them in. */
 export interface NativeViews {
   Pager: ComponentType<PagerProps>;
@@ -42,5 +52,6 @@ export interface NativeViews {
   TimePicker: ComponentType<TimePickerProps>;
   DayPicker: ComponentType<DayPickerProps>;
   AppleSignInButton: ComponentType<AppleSignInButtonProps>;
+  ContentLoader: ComponentType<ContentLoaderProps>;
   SafeAreaProvider: ComponentType<{children: ReactNode}>;
 }

@@ -1,3 +1,4 @@
+import ContentLoader from 'react-content-loader/native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import type {NativeViews} from '../../services/NativeViews';
 import {AppleSignInButton} from './AppleSignInButton';
@@ -8,6 +9,7 @@ import {TimePicker} from './TimePicker';
 
 export const nativeViews: NativeViews = {
   AppleSignInButton,
+  ContentLoader,
   DayPicker,
   Gradient,
   Pager,
