@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useTheme} from '../hooks/useTheme';
 import {SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 import {CheckMark} from './CheckMark';
+import {ControlRow} from './ControlRow';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {IconBadge} from './IconBadge';
@@ -44,8 +44,6 @@ export function ListRow({
   disabled,
 }: ListRowProps): ReactElement {
   const {colors} = useTheme();
-  const isLargeText = useIsLargeText();
-  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const isRadio = checked !== undefined;
   const content = (
     <>
@@ -77,7 +75,7 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, isLargeText && styles.wrapped]}>
+    <ControlRow controls={trailing}>
       {onPress ? (
         <Touchable
           role={isRadio ? 'radio' : 'button'}
@@ -88,7 +86,7 @@ export function ListRow({
           }
           disabled={disabled}
           onPress={() => onPress()}
-          style={contentStyle}>
+          style={styles.content}>
           {content}
           {isRadio && <CheckMark checked={checked} />}
           {!isRadio && !trailing && !destructive && (
@@ -100,33 +98,22 @@ export function ListRow({
           )}
         </Touchable>
       ) : (
-        <View accessible style={contentStyle}>
+        <View accessible style={styles.content}>
           {content}
         </View>
       )}
-      {trailing}
-    </View>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 56,
     paddingVertical: 10,
   },
-  // With large text, a trailing control that is wider than a switch moves below.
-  wrapped: {
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    rowGap: 0,
-    paddingBottom: SPACING.sm,
-  },
-  wideContent: {flexBasis: '70%'},
   titles: {flex: 1},
   value: {maxWidth: '45%'},
 });

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {ControlRow} from '../../components/ControlRow';
 import {IconButton} from '../../components/IconButton';
 import {IconCaption} from '../../components/IconCaption';
-import {NestedRings} from '../../components/NestedRings';
+import {PercentRing} from '../../components/PercentRing';
 import type {FriendRing} from '../../domain/friendDay';
 import {convertToPercent} from '../../domain/progress';
 import {SPACING} from '../../theme/metrics';
@@ -31,20 +32,27 @@ export function FriendRingRow({
   const goalText = formatAmountWithUnit(ring.goal, ring.unit);
   const percentText = formatPercent(convertToPercent(ring.progress));
   const spokenProgress = `${valueText} of ${goalText}, ${isRestDay ? 'Rest day' : percentText}`;
+  const nudgeButton = !ring.completed && !isRestDay && (
+    <IconButton
+      icon="megaphone"
+      accessibilityLabel={`Nudge about ${name}`}
+      variant="secondary"
+      colorHex={ring.colorHex}
+      disabled={isNudgeDisabled}
+      onPress={onNudge}
+    />
+  );
+
   return (
-    <View style={styles.row}>
+    <ControlRow controls={nudgeButton}>
       <View
         accessible
         accessibilityLabel={`${name}, ${isCurrent ? spokenProgress : NO_UPDATE_TEXT}`}
         style={styles.summary}>
-        <NestedRings
-          size={52}
-          maxStrokeWidth={5}
-          rings={[buildFriendArc(ring)]}>
-          <AppText variant="captionStrong" allowFontScaling={false}>
-            {isCurrent ? percentText : '–'}
-          </AppText>
-        </NestedRings>
+        <PercentRing
+          ring={buildFriendArc(ring)}
+          text={isCurrent ? percentText : '–'}
+        />
         <View style={styles.texts}>
           <AppText variant="heading">{name}</AppText>
           <AppText color="secondaryText">
@@ -55,32 +63,16 @@ export function FriendRingRow({
           )}
         </View>
       </View>
-      {!ring.completed && !isRestDay && (
-        <IconButton
-          icon="megaphone"
-          accessibilityLabel={`Nudge about ${name}`}
-          variant="secondary"
-          colorHex={ring.colorHex}
-          disabled={isNudgeDisabled}
-          onPress={onNudge}
-        />
-      )}
-    </View>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: 10,
-  },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    paddingVertical: 10,
   },
   texts: {flex: 1},
 });

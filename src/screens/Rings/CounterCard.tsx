@@ -98,7 +98,7 @@ export function CounterCard({
         </View>
         {renderUnitButton(1)}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.stepRow]}>
         {hasStepButtons && renderStepButton(-ring.step)}
         <View style={styles.reset}>
           <Button
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
   // Balances the button on the right, so that the name is centered.
   name: {flex: 1, marginLeft: MIN_TARGET_SIZE},
   value: {flex: 1, justifyContent: 'center', minHeight: 76},
-  stepButton: {minWidth: 64, flexShrink: 1},
+  stepRow: {flexWrap: 'wrap', rowGap: SPACING.sm},
+  stepButton: {minWidth: 64},
   reset: {flexGrow: 1, alignItems: 'center'},
 });

@@ -1,13 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {ControlRow} from '../../components/ControlRow';
 import {IconCaption} from '../../components/IconCaption';
-import {NestedRings} from '../../components/NestedRings';
+import {PERCENT_RING_SIZE, PercentRing} from '../../components/PercentRing';
 import {Touchable} from '../../components/Touchable';
 import type {DaySummary} from '../../domain/daySummary';
 import {computeProgress, convertToPercent} from '../../domain/progress';
 import type {Ring} from '../../domain/ring';
-import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {OPACITY, SPACING} from '../../theme/metrics';
 import {describeProgress} from '../../utils/formatHistory';
 import {
@@ -25,8 +25,6 @@ interface RingRowProps {
   onPress: () => void;
 }
 
-const RING_SIZE = 52;
-
 export function RingRow({
   ring,
   today,
@@ -35,7 +33,6 @@ export function RingRow({
   notice,
   onPress,
 }: RingRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const progress = computeProgress(today.value, today.goal);
   const percentText = formatPercent(convertToPercent(progress));
   const valueText = formatAmount(today.value);
@@ -52,20 +49,16 @@ export function RingRow({
 
   return (
     <View style={styles.container}>
-      <View style={[styles.row, isLargeText && styles.wrapped]}>
+      <ControlRow controls={logButtons}>
         <Touchable
           accessibilityLabel={ring.name}
           aria-valuetext={spokenValue}
           onPress={onPress}
-          style={[styles.summary, isLargeText && styles.wideSummary]}>
-          <NestedRings
-            size={RING_SIZE}
-            maxStrokeWidth={5}
-            rings={[{id: ring.id, colorHex: ring.colorHex, progress, opacity}]}>
-            <AppText variant="captionStrong" allowFontScaling={false}>
-              {percentText}
-            </AppText>
-          </NestedRings>
+          style={styles.summary}>
+          <PercentRing
+            ring={{id: ring.id, colorHex: ring.colorHex, progress, opacity}}
+            text={percentText}
+          />
           <View style={styles.texts}>
             <AppText
               variant="heading"
@@ -101,8 +94,7 @@ export function RingRow({
             </View>
           </View>
         </Touchable>
-        {logButtons}
-      </View>
+      </ControlRow>
       <View style={styles.notice}>{notice}</View>
     </View>
   );
@@ -110,17 +102,13 @@ export function RingRow({
 
 const styles = StyleSheet.create({
   container: {paddingVertical: 10},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
-  wrapped: {flexWrap: 'wrap', justifyContent: 'flex-end'},
-  wideSummary: {flexBasis: '100%'},
   texts: {flex: 1},
-  notice: {marginLeft: RING_SIZE + SPACING.md},
+  notice: {marginLeft: PERCENT_RING_SIZE + SPACING.md},
   amounts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
 });

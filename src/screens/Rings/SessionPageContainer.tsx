@@ -8,6 +8,7 @@ import {resetCounters} from '../../core/rings/counterThunks';
 import {selectClusterRings} from '../../core/rings/ringSelectors';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useHapticDispatch} from '../../hooks/useHapticDispatch';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {MIN_TARGET_SIZE, SPACING} from '../../theme/metrics';
 import type {ClusterPageProps} from './ClusterPageProps';
 import {CounterContainer} from './CounterContainer';
@@ -19,6 +20,7 @@ export function SessionPageContainer({
   emptyState,
 }: ClusterPageProps): ReactElement {
   const dispatchWithHaptic = useHapticDispatch();
+  const isLargeText = useIsLargeText();
   const rings = useAppSelector(state => selectClusterRings(state, cluster.id));
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
@@ -30,7 +32,9 @@ export function SessionPageContainer({
   return (
     <ScreenScrollView>
       <Card style={styles.header}>
-        <View style={styles.title}>{title}</View>
+        <View style={[styles.title, !isLargeText && styles.centered]}>
+          {title}
+        </View>
         {manageButton}
       </Card>
       {rings.length === 0 && <Card>{emptyState}</Card>}
@@ -58,6 +62,7 @@ export function SessionPageContainer({
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', padding: SPACING.md},
-  // Balances the button on the right, so that the title is centered.
-  title: {flex: 1, marginLeft: MIN_TARGET_SIZE + SPACING.md},
+  title: {flex: 1},
+  // Balances the button on the right.
+  centered: {marginLeft: MIN_TARGET_SIZE + SPACING.md},
 });
