@@ -48,7 +48,7 @@ export function ImportSummaryCard({
         <Notice
           icon="archive"
           title={`${formatCount(excessRingCount, 'ring')} will arrive archived`}
-          message={`The free version has ${formatCount(FREE_CLUSTER_LIMIT, 'cluster')} of ${FREE_RING_LIMIT} rings. Archived rings keep all of their history.`}
+          message={`The free plan includes ${formatCount(FREE_CLUSTER_LIMIT, 'cluster')} of ${FREE_RING_LIMIT} rings. Archived rings keep all of their history.`}
           action={{label: 'Get Pro for unlimited rings', onPress: onGetPro}}
         />
       )}

@@ -43,5 +43,5 @@ export function formatOutcome(
   }
   return assignment?.exceedsFreeLimit
     ? 'Arrives archived: over the free limit'
-    : `New ring in ${assignment?.clusterName}`;
+    : `New ring in “${assignment?.clusterName}”`;
 }
