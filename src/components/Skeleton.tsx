@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import ContentLoader, {Circle, Rect} from 'react-content-loader/native';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
+import {Circle, Rect} from 'react-native-svg';
+import {useNativeViews} from '../hooks/useNativeViews';
 import {useTheme} from '../hooks/useTheme';
 import {RADII} from '../theme/metrics';
 
@@ -43,6 +44,7 @@ export function Skeleton({
   rowCount = 3,
   blockHeight,
 }: SkeletonProps): ReactElement {
+  const {ContentLoader} = useNativeViews();
   const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
   return (

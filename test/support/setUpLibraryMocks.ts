@@ -14,18 +14,6 @@ jest.mock(
 // It must be set before any module reads the Animated export.
 jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
-// A skeleton restarts its animation when it ends, which would now recurse.
-jest.mock('react-content-loader/native', () => {
-  const {createElement} = require('react');
-  const library = jest.requireActual('react-content-loader/native');
-  return {
-    ...library,
-    __esModule: true,
-    default: props =>
-      createElement(library.default, {...props, animate: false}),
-  };
-});
-
 require('react-native-reanimated').setUpTests();
 
 // A screen's first render loads its modules, which exceeds the default of 1 second.

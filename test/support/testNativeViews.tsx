@@ -51,4 +51,5 @@ export const testNativeViews = {
   TimePicker,
   DayPicker,
   AppleSignInButton,
+  ContentLoader: View,
 };

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import ContentLoader from 'react-content-loader';
 import {StyleSheet, View} from 'react-native';
 import type {ViewStyle} from 'react-native';
 import {AppText} from '../../../src/components/AppText';
@@ -87,6 +88,7 @@ export const browserViews: NativeViews = {
   TimePicker,
   DayPicker,
   AppleSignInButton,
+  ContentLoader,
 };
 
 const styles = StyleSheet.create({
