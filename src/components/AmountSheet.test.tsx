@@ -35,7 +35,7 @@ it('submits 0 with allowZero', async () => {
 });
 
 it.each([
-  ['', 'Enter a number with up to three decimals.'],
+  ['', 'Enter a number.'],
   ['1.2.3', 'Enter a number with up to three decimals.'],
   ['0', 'Enter a number greater than 0.'],
   ['100001', 'Enter 100,000 or less.'],

@@ -50,7 +50,8 @@ export function AmountSheet({
     onSubmit: async ({text}, {setErrors}) => {
       const amount = parseAmount(text, decimalSeparator);
       const error = findAmountError(
-        amount,
+        text,
+        decimalSeparator,
         allowZero ? 'nonNegative' : 'positive',
       );
       if (amount === null || error) {

@@ -1,12 +1,18 @@
 import {MAX_AMOUNT} from '../../common/limits';
+import {parseAmount} from './amount';
 
 export type AmountRange = 'positive' | 'nonNegative' | 'signed';
 
-/** Returns the message to show under an input whose parsed `amount` is outside `range`. */
+/** Returns the message to show under an input whose `text` is not an amount in `range`. */
 export function findAmountError(
-  amount: number | null,
+  text: string,
+  decimalSeparator: string,
   range: AmountRange,
 ): string | undefined {
+  if (text.trim() === '') {
+    return 'Enter a number.';
+  }
+  const amount = parseAmount(text, decimalSeparator);
   if (amount === null) {
     return 'Enter a number with up to three decimals.';
   }

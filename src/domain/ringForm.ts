@@ -40,7 +40,7 @@ function createAmountSchema(
   range: AmountRange,
 ): Schema {
   return string().test('amount', (text = '', context) => {
-    const message = findAmountError(parseAmount(text, decimalSeparator), range);
+    const message = findAmountError(text, decimalSeparator, range);
     return message === undefined || context.createError({message});
   });
 }

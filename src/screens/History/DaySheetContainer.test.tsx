@@ -84,7 +84,7 @@ describe('editing a day of a manual ring', () => {
   });
 
   it.each([
-    ['', 'Enter a number with up to three decimals.'],
+    ['', 'Enter a number.'],
     ['50.5.5', 'Enter a number with up to three decimals.'],
     ['-50', 'Enter 0 or more.'],
     ['100001', 'Enter 100,000 or less.'],
