@@ -51,9 +51,9 @@ export function PeriodContainer({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   // Moves to a new month when it begins, but not under an open sheet and its draft.
-  const [monthStartDay, setMonthStartDay] = useState(getMonthStart(today));
-  if (monthStartDay !== getMonthStart(today) && !isSheetVisible) {
-    setMonthStartDay(getMonthStart(today));
+  const [currentMonth, setCurrentMonth] = useState(getMonthStart(today));
+  if (currentMonth !== getMonthStart(today) && !isSheetVisible) {
+    setCurrentMonth(getMonthStart(today));
     setSelectedDay(today);
   }
 
