@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
-import {AddFriendForm, useAddFriendForm} from './AddFriendForm';
+import {AddFriendForm} from './AddFriendForm';
+import {useAddFriendForm} from './useAddFriendForm';
 
 export function AddFriendCard(): ReactElement {
   const form = useAddFriendForm();

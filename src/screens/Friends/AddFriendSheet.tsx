@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {BottomSheet} from '../../components/BottomSheet';
-import {AddFriendForm, useAddFriendForm} from './AddFriendForm';
+import {AddFriendForm} from './AddFriendForm';
+import {useAddFriendForm} from './useAddFriendForm';
 
 interface AddFriendSheetProps {
   visible: boolean;
