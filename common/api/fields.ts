@@ -8,16 +8,13 @@ import type {
   StringSchema,
   TypeFromShape,
 } from 'yup';
-import {countCharacters} from '../characters';
+import {isWithinLength} from '../characters';
 import {getDayInTimeZone, isDay} from '../day';
 import {MAX_NAME_LENGTH, MAX_UNIT_LENGTH} from '../limits';
 import {RING_SOURCES} from '../ringSource';
 
 /** Upper bound of one day's total, which sums any number of logged amounts. */
 export const MAX_DAY_VALUE = 1_000_000_000;
-
-// The longest emoji sequence has 15 UTF-16 code units.
-const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
 // Excludes UTC offsets, and non-ASCII letters that lowercase to a cached identifier.
 const TIME_ZONE_PATTERN = /^[A-Za-z][\w/+-]*$/;
@@ -39,14 +36,6 @@ export function buildArraySchema<Item>(
   itemSchema: ISchema<Item>,
 ): ArraySchema<Item[], AnyObject> {
   return array(itemSchema).typeError('${path} must be an array').required();
-}
-
-/** Also bounds the size: one grapheme cluster can hold any number of combining marks. */
-function isWithinLength(text: string, maxLength: number): boolean {
-  return (
-    text.length <= maxLength * MAX_CODE_UNITS_PER_CHARACTER &&
-    countCharacters(text) <= maxLength
-  );
 }
 
 function buildTextSchema(maxLength: number): StringSchema<string> {

@@ -22,6 +22,7 @@ function validateValues(overrides) {
 it.each([
   [{name: '  '}, 'Enter a name.'],
   [{name: 'a'.repeat(31)}, 'Use 30 characters or fewer.'],
+  [{name: 'a' + '\u0301'.repeat(500)}, 'Use 30 characters or fewer.'],
   [{unit: 'a'.repeat(13)}, 'Use 12 characters or fewer.'],
   [{goal: ''}, 'Enter a number.'],
   [{goal: '1.2345'}, 'Enter a number with up to three decimals.'],
@@ -56,4 +57,13 @@ it('gives a counter no goal and no reminder', () => {
   const fields = convertToRingFields({...VALID_VALUES, kind: 'session'}, '.');
 
   expect(fields).toMatchObject({goal: null, reminderTime: null});
+});
+
+it('replaces pasted control characters in the name', () => {
+  const fields = convertToRingFields(
+    {...VALID_VALUES, name: 'Push\0ups\n'},
+    '.',
+  );
+
+  expect(fields.name).toBe('Push ups');
 });

@@ -1,5 +1,5 @@
 import {array, object, string, type Schema} from 'yup';
-import {countCharacters} from '../../common/characters';
+import {isWithinLength, removeControlCharacters} from '../../common/characters';
 import {ALL_WEEKDAYS} from '../../common/day';
 import {MAX_NAME_LENGTH, MAX_UNIT_LENGTH} from '../../common/limits';
 import {formatAmountInput, parseAmount} from './amount';
@@ -19,20 +19,16 @@ export interface RingFormValues extends Omit<
 
 /** The name of a ring or a cluster. */
 export const nameSchema = string()
-  .trim()
+  .transform(removeControlCharacters)
   .required('Enter a name.')
-  .test(
-    'length',
-    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-    (name = '') => countCharacters(name) <= MAX_NAME_LENGTH,
+  .test('length', `Use ${MAX_NAME_LENGTH} characters or fewer.`, (name = '') =>
+    isWithinLength(name, MAX_NAME_LENGTH),
   );
 
 const unitSchema = string()
-  .trim()
-  .test(
-    'length',
-    `Use ${MAX_UNIT_LENGTH} characters or fewer.`,
-    (unit = '') => countCharacters(unit) <= MAX_UNIT_LENGTH,
+  .transform(removeControlCharacters)
+  .test('length', `Use ${MAX_UNIT_LENGTH} characters or fewer.`, (unit = '') =>
+    isWithinLength(unit, MAX_UNIT_LENGTH),
   );
 
 function createAmountSchema(
@@ -105,8 +101,8 @@ export function convertToRingFields(
   const isDaily = kind === 'daily';
   return {
     ...values,
-    name: values.name.trim(),
-    unit: values.unit.trim(),
+    name: removeControlCharacters(values.name),
+    unit: removeControlCharacters(values.unit),
     goal: isDaily ? parseValidAmount(values.goal) : null,
     step: values.source === 'manual' ? parseValidAmount(values.step) : 1,
     startValue: isDaily ? 0 : parseValidAmount(values.startValue),

@@ -1,3 +1,4 @@
+import {removeControlCharacters} from '../../../common/characters';
 import {colorHexSchema} from '../../../common/api/fields';
 import type {Day} from '../../../common/day';
 import {MAX_NAME_LENGTH, MAX_UNIT_LENGTH} from '../../../common/limits';
@@ -5,12 +6,7 @@ import {RING_COLORS} from '../ringColors';
 import {ImportError} from './ImportError';
 import type {ImportFile, ParsedFile, ParsedRing} from './importTypes';
 import {normalizeHistory} from './normalizeHistory';
-import {
-  createUniqueName,
-  getNameKey,
-  removeControlCharacters,
-  truncateLabel,
-} from './ringNames';
+import {createUniqueName, getNameKey, truncateLabel} from './ringNames';
 
 function getColorHex({colorHex}: ParsedRing, ringIndex: number): string {
   const defaultColor =

@@ -1,27 +1,16 @@
-import {truncateCharacters} from '../../../common/characters';
+import {
+  removeControlCharacters,
+  truncateCharacters,
+} from '../../../common/characters';
 import {MAX_NAME_LENGTH} from '../../../common/limits';
-
-// One character can hold any number of combining marks, so code units are limited too.
-const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
 /** Returns the key under which two names count as the same name. */
 export function getNameKey(name: string): string {
   return removeControlCharacters(name).normalize('NFKC').toLowerCase();
 }
 
-export function removeControlCharacters(text: string): string {
-  // eslint-disable-next-line no-control-regex
-  return text.replace(/[\x00-\x1f\x7f]+/g, ' ').trim();
-}
-
 export function truncateLabel(text: string, maxLength: number): string {
-  return truncateCharacters(
-    removeControlCharacters(text).slice(
-      0,
-      maxLength * MAX_CODE_UNITS_PER_CHARACTER,
-    ),
-    maxLength,
-  ).trimEnd();
+  return truncateCharacters(removeControlCharacters(text), maxLength).trimEnd();
 }
 
 /** Returns `name`, or for example `Read (2)` if its key is among `usedNameKeys`. */
