@@ -3,7 +3,7 @@ import type {Express} from 'express';
 import helmet from 'helmet';
 import {createAccountRouter} from './accounts/accountRouter';
 import {createAppleNotificationRouter} from './apple/appleNotificationRouter';
-import {authenticate} from './auth/authenticate';
+import {requireAuthSession} from './auth/requireAuthSession';
 import {createAuthRouter} from './auth/authRouter';
 import {createChallengeRouter} from './challenges/challengeRouter';
 import type {ServerContext} from './context';
@@ -54,7 +54,7 @@ export function createApp(
   app.use(createAppleNotificationRouter(server));
   app.use(createAuthRouter(server, limiters.signIn));
 
-  app.use(authenticate(server), limiters.user);
+  app.use(requireAuthSession(server), limiters.user);
   app.use(createSnapshotRouter(server));
   app.use(createChallengeRouter(server));
   app.use(createFriendRouter(server, limiters.inviteCode));

@@ -121,11 +121,11 @@ const RELATIONSHIPS = [
 async function endFriendship(method, path) {
   await makeFriends(outsider, alice);
   await shareRing(alice, {name: PRIVATE_NAME, value: 50});
-  await requireSuccess(alice.send(method, path));
+  await requireSuccess(alice.sendRequest(method, path));
 }
 
 function sendRequest(client, {method, path, buildBody}) {
-  return client.send(
+  return client.sendRequest(
     method,
     path.replace(':alice', alice.userId),
     buildBody?.(),

@@ -170,7 +170,7 @@ it.each([
         fc.constantFrom(...fields),
         fc.jsonValue(),
         async (field, value) => {
-          const response = await alice.send(method, path, {
+          const response = await alice.sendRequest(method, path, {
             ...buildBody(),
             [field]: value,
           });

@@ -48,7 +48,7 @@ it.each([
       'token',
     );
 
-    expect(await client.send(method, path, body)).toEqual(
+    expect(await client.sendRequest(method, path, body)).toEqual(
       buildRefusal(503, 'serviceUnavailable'),
     );
   },

@@ -81,7 +81,11 @@ async function countQueriesByRoute(friendCount) {
     const onQuery = jest.fn();
     server.database.on('query', onQuery);
     await requireSuccess(
-      alice.send(method, path.replace(':friend', friends[0].userId), body),
+      alice.sendRequest(
+        method,
+        path.replace(':friend', friends[0].userId),
+        body,
+      ),
     );
     server.database.removeListener('query', onQuery);
     queryCounts[`${method} ${path}`] = onQuery.mock.calls.length;

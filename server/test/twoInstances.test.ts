@@ -40,9 +40,10 @@ afterEach(() => secondServer.stop());
 async function sendConcurrently(requests) {
   const responses = await Promise.all(
     requests.map(([user, ...request], index) =>
-      createApiClient(index % 2 ? secondServer : server, user.token).send(
-        ...request,
-      ),
+      createApiClient(
+        index % 2 ? secondServer : server,
+        user.token,
+      ).sendRequest(...request),
     ),
   );
   return responses.map(response => response.status).sort();

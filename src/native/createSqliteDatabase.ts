@@ -31,7 +31,7 @@ async function commitOperation<Result>(
 ): Promise<Result> {
   let isOperationRunning = true;
 
-  async function execute<Row>(
+  async function executeStatement<Row>(
     sql: string,
     parameters?: SqlValue[],
   ): Promise<Row[]> {
@@ -44,7 +44,7 @@ async function commitOperation<Result>(
 
   await connection.execute('BEGIN');
   try {
-    const result = await operation({execute}).finally(() => {
+    const result = await operation({execute: executeStatement}).finally(() => {
       isOperationRunning = false;
     });
     await connection.execute('COMMIT');

@@ -2,7 +2,7 @@ type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Calls the server over HTTP. Each method resolves to `{status, body}`, also for an error. */
 export function createApiClient(server: {url: string}, token?: string) {
-  async function send(method: string, path: string, body?: unknown) {
+  async function sendRequest(method: string, path: string, body?: unknown) {
     const response = await fetch(`${server.url}${path}`, {
       method,
       headers: {
@@ -16,17 +16,19 @@ export function createApiClient(server: {url: string}, token?: string) {
   }
 
   return {
-    send,
-    get: (path: string) => send('GET', path),
-    post: (path: string, body?: unknown) => send('POST', path, body),
-    put: (path: string, body?: unknown) => send('PUT', path, body),
-    patch: (path: string, body?: unknown) => send('PATCH', path, body),
-    delete: (path: string) => send('DELETE', path),
+    sendRequest,
+    get: (path: string) => sendRequest('GET', path),
+    post: (path: string, body?: unknown) => sendRequest('POST', path, body),
+    put: (path: string, body?: unknown) => sendRequest('PUT', path, body),
+    patch: (path: string, body?: unknown) => sendRequest('PATCH', path, body),
+    delete: (path: string) => sendRequest('DELETE', path),
   };
 }
 
 /** Returns the body of a setup request, and fails the test if the server refused it. */
-export async function requireSuccess(request: ReturnType<ApiClient['send']>) {
+export async function requireSuccess(
+  request: ReturnType<ApiClient['sendRequest']>,
+) {
   const {status, body} = await request;
   if (status >= 300) {
     throw new Error(

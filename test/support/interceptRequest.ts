@@ -14,7 +14,7 @@ export function interceptRequest({network}, path) {
         resolveInterception({
           // The server also receives a request that the app has aborted.
           sendToServer: () => fetch(request, {signal: null}),
-          respond: resolve,
+          sendResponse: resolve,
           failConnection: () => reject(new TypeError('Network request failed')),
         }),
       );

@@ -40,7 +40,7 @@ export async function startScriptedStore() {
       );
     });
 
-  async function respond(response = new Response(null, {status: 204})) {
+  async function sendResponse(response = new Response(null, {status: 204})) {
     await waitForListeners();
     inFlightCalls.shift().resolve(response);
     await waitForListeners();
@@ -49,13 +49,13 @@ export async function startScriptedStore() {
   services.tokenStore.token = 'token';
   dispatch(signedIn(TEST_PROFILE));
   // Sign-in sends the list of shared rings.
-  await respond();
+  await sendResponse();
   sentRequests.length = 0;
 
   return {
     ...testStore,
     sentRequests,
-    respond,
+    sendResponse,
     async failConnection() {
       await waitForListeners();
       inFlightCalls.shift().reject(new TypeError('Network request failed'));

@@ -4,7 +4,7 @@ import {signInSchema} from '../../../common/api/auth';
 import type {NonceResponse} from '../../../common/api/auth';
 import type {ServerContext} from '../context';
 import {validateInput} from '../http/validation';
-import {authenticate} from './authenticate';
+import {requireAuthSession} from './requireAuthSession';
 import {issueNonce, signIn, signOut} from './authService';
 
 export function createAuthRouter(
@@ -25,7 +25,7 @@ export function createAuthRouter(
 
   router.post(
     '/auth/sign-out',
-    authenticate(server),
+    requireAuthSession(server),
     async (request, response) => {
       await signOut(server, request.user.userId, request.authTokenHash);
       response.status(204).end();

@@ -19,12 +19,12 @@ beforeEach(async () => {
 });
 
 describe('a response that arrives after another account has signed in', () => {
-  async function respondAfterAccountSwitch({sendToServer, respond}) {
+  async function respondAfterAccountSwitch({sendToServer, sendResponse}) {
     const response = await sendToServer();
     app.dispatch(signedOut());
     app.services.appleSignIn.account = {appleUserId: 'ben', fullName: 'Ben'};
     await app.dispatch(signIn());
-    respond(response);
+    sendResponse(response);
     await waitForEmptyQueue(app);
   }
 

@@ -36,14 +36,14 @@ it('applies a queued write', () => {
 });
 
 it('reverts a refused write', async () => {
-  await app.respond(buildErrorResponse(404, 'friendNotFound'));
+  await app.sendResponse(buildErrorResponse(404, 'friendNotFound'));
 
   expect(selectData(app.getState())).toEqual(['cached']);
 });
 
 it('applies a sent write to the response of an earlier fetch', async () => {
   app.dispatch(fetchStarted('Feed'));
-  await app.respond();
+  await app.sendResponse();
 
   receiveResponse(['stale']);
 
@@ -51,7 +51,7 @@ it('applies a sent write to the response of an earlier fetch', async () => {
 });
 
 it('does not apply a sent write to the response of a later fetch', async () => {
-  await app.respond();
+  await app.sendResponse();
   app.dispatch(fetchStarted('Feed'));
 
   receiveResponse(['current']);

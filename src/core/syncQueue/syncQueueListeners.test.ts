@@ -26,7 +26,7 @@ describe('a temporary failure', () => {
     [500, 'internalError'],
     [503, 'serviceUnavailable'],
   ])('retries after %i %s', async (status, code) => {
-    await app.respond(buildErrorResponse(status, code));
+    await app.sendResponse(buildErrorResponse(status, code));
 
     await jest.advanceTimersByTimeAsync(2000);
 
@@ -41,7 +41,7 @@ describe('a temporary failure', () => {
     [403, '{"code": 403, "message": "Forbidden"}'],
     [502, '<h1>Bad Gateway</h1>'],
   ])('retries after a proxy answers %i with %j', async (status, body) => {
-    await app.respond(new Response(body, {status}));
+    await app.sendResponse(new Response(body, {status}));
 
     await jest.advanceTimersByTimeAsync(2000);
 
@@ -88,10 +88,10 @@ describe('a temporary failure', () => {
 
 describe('a request that fails five times', () => {
   async function failFiveTimes(status, code) {
-    await app.respond(buildErrorResponse(status, code));
+    await app.sendResponse(buildErrorResponse(status, code));
     for (let retryCount = 0; retryCount < 4; retryCount++) {
       app.services.lifecycle.emitForeground();
-      await app.respond(buildErrorResponse(status, code));
+      await app.sendResponse(buildErrorResponse(status, code));
     }
   }
 
@@ -108,7 +108,7 @@ describe('a request that fails five times', () => {
 
   it('is retried after the next request', async () => {
     await failFiveTimes(500, 'internalError');
-    await app.respond();
+    await app.sendResponse();
 
     await jest.advanceTimersByTimeAsync(2000);
 
@@ -117,10 +117,10 @@ describe('a request that fails five times', () => {
 
   it('does not delay a request that is queued later', async () => {
     await failFiveTimes(500, 'internalError');
-    await app.respond();
+    await app.sendResponse();
 
     await app.enqueue('/third');
-    await app.respond(buildErrorResponse(500, 'internalError'));
+    await app.sendResponse(buildErrorResponse(500, 'internalError'));
 
     expect(app.listSentUrls().at(-1)).toBe('/third');
   });
@@ -142,13 +142,13 @@ describe('a refusal', () => {
   ])('continues with the next request after %i %s', async (status, code) => {
     await app.enqueue('/second');
 
-    await app.respond(buildErrorResponse(status, code));
+    await app.sendResponse(buildErrorResponse(status, code));
 
     expect(app.listSentUrls()).toEqual(['/first', '/second']);
   });
 
   it('shows the reason', async () => {
-    await app.respond(
+    await app.sendResponse(
       buildErrorResponse(403, 'proRequired', 'This needs Pro.'),
     );
 
@@ -161,7 +161,7 @@ describe('a refusal', () => {
 
 describe('a refused token', () => {
   it('pauses the queue', async () => {
-    await app.respond(buildErrorResponse(401, 'unauthorized'));
+    await app.sendResponse(buildErrorResponse(401, 'unauthorized'));
 
     await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
 
@@ -169,7 +169,7 @@ describe('a refused token', () => {
   });
 
   it('keeps earlier and later requests', async () => {
-    await app.respond(buildErrorResponse(401, 'unauthorized'));
+    await app.sendResponse(buildErrorResponse(401, 'unauthorized'));
 
     await app.enqueue('/second');
 
@@ -177,7 +177,7 @@ describe('a refused token', () => {
   });
 
   it('resumes after sign-in', async () => {
-    await app.respond(buildErrorResponse(401, 'unauthorized'));
+    await app.sendResponse(buildErrorResponse(401, 'unauthorized'));
 
     app.dispatch(signedIn(TEST_PROFILE));
     await waitForListeners();
@@ -188,7 +188,7 @@ describe('a refused token', () => {
   it('is ignored if the token has been replaced', async () => {
     app.services.tokenStore.token = 'newer-token';
 
-    await app.respond(buildErrorResponse(401, 'unauthorized'));
+    await app.sendResponse(buildErrorResponse(401, 'unauthorized'));
 
     expect(selectAccountStatus(app.getState())).toBe('signedIn');
   });
@@ -208,7 +208,7 @@ describe('a queued nudge', () => {
   it('is sent after 59 minutes', async () => {
     app.services.clock.advanceTime(59 * MINUTE_MS);
 
-    await app.respond();
+    await app.sendResponse();
 
     expect(app.listSentUrls()).toEqual(['/first', '/nudges']);
   });
@@ -216,7 +216,7 @@ describe('a queued nudge', () => {
   it('expires after an hour', async () => {
     app.services.clock.advanceTime(60 * MINUTE_MS);
 
-    await app.respond();
+    await app.sendResponse();
 
     expect(app.listQueuedUrls()).toEqual([]);
     expect(selectToast(app.getState()).message).toBe(

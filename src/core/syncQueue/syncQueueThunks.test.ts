@@ -37,8 +37,8 @@ describe('enqueueRequest', () => {
     await app.enqueue('/second');
     await app.enqueue('/third');
 
-    await app.respond();
-    await app.respond();
+    await app.sendResponse();
+    await app.sendResponse();
 
     expect(app.listSentUrls()).toEqual(['/first', '/second', '/third']);
   });
@@ -57,7 +57,7 @@ describe('enqueueRequest', () => {
     await app.enqueue('/old', {coalescingKey: 'a'});
     await app.enqueue('/new', {coalescingKey: 'a'});
 
-    await app.respond();
+    await app.sendResponse();
 
     expect(app.listSentUrls()).toEqual(['/old', '/new']);
   });
@@ -97,8 +97,8 @@ describe('submitRequest', () => {
     await app.enqueue('/first');
     const result = submitTestRequest();
 
-    await app.respond(new Response('{"id": 1}'));
-    await app.respond(new Response('{"id": 2}'));
+    await app.sendResponse(new Response('{"id": 1}'));
+    await app.sendResponse(new Response('{"id": 2}'));
 
     expect(await result).toEqual({status: 'sent', response: {id: 2}});
   });
@@ -106,7 +106,7 @@ describe('submitRequest', () => {
   it('returns a refusal instead of showing it', async () => {
     const result = submitTestRequest();
 
-    await app.respond(buildErrorResponse(404, 'inviteCodeNotFound'));
+    await app.sendResponse(buildErrorResponse(404, 'inviteCodeNotFound'));
 
     expect(await result).toMatchObject({
       status: 'refused',
@@ -128,7 +128,7 @@ describe('submitRequest', () => {
     await app.failConnection();
     app.services.network.setOnline(true);
 
-    await app.respond(buildErrorResponse(404, 'inviteCodeNotFound'));
+    await app.sendResponse(buildErrorResponse(404, 'inviteCodeNotFound'));
 
     expect(selectToast(app.getState()).message).toBe('Couldn’t save. Reason.');
   });

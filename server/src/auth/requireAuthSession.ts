@@ -7,14 +7,14 @@ import {hashText} from './tokens';
 
 declare module 'express-serve-static-core' {
   interface Request {
-    /** Set by `authenticate`. */
+    /** Set by `requireAuthSession`. */
     user: Profile;
-    /** Set by `authenticate`. */
+    /** Set by `requireAuthSession`. */
     authTokenHash: string;
   }
 }
 
-export function authenticate(server: ServerContext): RequestHandler {
+export function requireAuthSession(server: ServerContext): RequestHandler {
   return async (request, _response, next) => {
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) {
