@@ -1,4 +1,4 @@
-import {act, cleanup, render} from '@testing-library/react-native';
+import {act, cleanup, render, waitFor} from '@testing-library/react-native';
 import {setTimeout} from 'node:timers/promises';
 import {App} from '../../src/App';
 import {createAppRuntime} from '../../src/core/createAppRuntime';
@@ -43,9 +43,9 @@ export async function launchApp(services) {
   const runtime = createAppRuntime(services);
   activeRuntime = runtime;
   render(<App runtime={runtime} nativeViews={testNativeViews} />);
-  await runInApp(runtime.load);
-  // The navigator has mounted by now, and reads the initial URL.
-  await runInApp();
+  // Not in act, whose exit yields to timers, the tab navigator's among them.
+  await waitFor(runtime.load);
+  await waitFor(waitForListeners);
   await waitForTabTransition();
 
   const {store} = runtime.getState();
