@@ -52,7 +52,7 @@ export function commitWrite(write: Write): WriteThunk {
   return commitAndDispatch(write, readAllRings);
 }
 
-/** Commits a write that changes only the events, days or badges of `ringId`. */
+/** Commits a write that changes only one day's value, the counter or the badges of `ringId`. */
 export function commitValueWrite(ringId: string, write: Write): WriteThunk {
   return (dispatch, getState) =>
     dispatch(

@@ -1,12 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Day} from '../../../common/day';
+import type {DaySummary} from '../../domain/daySummary';
 import {accountDataCleared} from '../account/accountSlice';
 
 /** What the server holds of one shared ring once the sync queue has been sent. */
 export interface SharedHistory {
   /** The day on which sharing began. Earlier days are never uploaded. */
   firstDay: Day;
-  /** Omits days with a value of 0. */
+  /** A missing day has a value of 0. */
   valuesByDay: Record<Day, number>;
 }
 
@@ -22,6 +23,16 @@ const sharingSlice = createSlice({
     ) => {
       historiesByRingId[payload.ringId] = payload.history;
     },
+    sharedValueRecorded: (
+      historiesByRingId,
+      {payload: {ringId, day, value}}: PayloadAction<DaySummary>,
+    ) => {
+      const history = (historiesByRingId[ringId] ??= {
+        firstDay: day,
+        valuesByDay: {},
+      });
+      history.valuesByDay[day] = value;
+    },
     sharedHistoryDeleted: (
       historiesByRingId,
       {payload: ringId}: PayloadAction<string>,
@@ -34,6 +45,6 @@ const sharingSlice = createSlice({
   },
 });
 
-export const {sharedHistoryDeleted, sharedHistoryUpdated} =
+export const {sharedHistoryDeleted, sharedHistoryUpdated, sharedValueRecorded} =
   sharingSlice.actions;
 export const sharingReducer = sharingSlice.reducer;

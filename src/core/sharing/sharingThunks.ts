@@ -16,7 +16,7 @@ import {discardRequests, enqueueRequest} from '../syncQueue/syncQueueThunks';
 import {selectSharedHistories, selectSharedRingIds} from './sharingSelectors';
 import {sharedHistoryDeleted, sharedHistoryUpdated} from './sharingSlice';
 
-function buildSnapshot(
+export function buildSnapshot(
   {name, colorHex, unit}: Ring,
   {ringId, day, value, goal, active}: DaySummary,
 ): SharedRingSnapshot {

@@ -1,6 +1,7 @@
 import {
   combineReducers,
   createSlice,
+  current,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {ApiError} from '../../services/apiError';
@@ -37,7 +38,8 @@ const queueSlice = createSlice({
       state,
       {payload: request}: PayloadAction<QueuedRequest>,
     ) => {
-      const replacedIndex = state.requests.findIndex(earlierRequest =>
+      // Searching the draft would create a proxy for each request.
+      const replacedIndex = current(state).requests.findIndex(earlierRequest =>
         isReplacedBy(earlierRequest, request),
       );
       if (replacedIndex === -1) {
