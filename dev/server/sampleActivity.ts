@@ -10,9 +10,10 @@ import {putSnapshot} from '../../server/src/snapshots/snapshotService';
 import {listOpenSeasons} from '../../src/domain/challenges/schedule';
 import {SAMPLE_ACCOUNTS} from '../testAccounts';
 
+// The ids are those of the preview's sample data, so its rings are already entered.
 export const SAMPLE_RINGS = {
   pushups: {
-    ringId: 'sample-pushups',
+    ringId: 'pushups',
     name: 'Pushups',
     source: 'manual',
     colorHex: '#AE1C8B',
@@ -20,7 +21,7 @@ export const SAMPLE_RINGS = {
     goal: 50,
   },
   reading: {
-    ringId: 'sample-reading',
+    ringId: 'reading',
     name: 'Reading',
     source: 'manual',
     colorHex: '#F3AA3C',
@@ -28,7 +29,7 @@ export const SAMPLE_RINGS = {
     goal: 20,
   },
   steps: {
-    ringId: 'sample-steps',
+    ringId: 'steps',
     name: 'Steps',
     source: 'steps',
     colorHex: '#00967C',
