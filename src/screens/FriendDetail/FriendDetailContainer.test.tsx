@@ -29,6 +29,7 @@ async function openFriendDetail({pro = true} = {}) {
   });
   await openTab(/^Friends/);
   await pressButton('Ben');
+  await waitForSync(maya);
   return maya;
 }
 
