@@ -30,15 +30,21 @@ function getRevision({ringId, revisions}: RingHistory, day: Day): RingRevision {
   return revision;
 }
 
+/** Returns the summary of a day whose stored value is `sum`, which may be negative. */
+export function applyDaySum(
+  {ringId, day, goal, active}: Omit<DaySummary, 'value' | 'completed'>,
+  sum: number,
+): DaySummary {
+  const value = Math.max(sum, 0);
+  return {ringId, day, value, goal, completed: value >= goal, active};
+}
+
 export function summarizeDay(history: RingHistory, day: Day): DaySummary {
   const {goal, activeDays} = getRevision(history, day);
-  const value = Math.max(history.valuesByDay.get(day) ?? 0, 0);
-  return {
-    ringId: history.ringId,
-    day,
-    value,
-    goal,
-    completed: value >= goal,
-    active: activeDays.includes(getWeekday(day)) && !history.restDays.has(day),
-  };
+  const active =
+    activeDays.includes(getWeekday(day)) && !history.restDays.has(day);
+  return applyDaySum(
+    {ringId: history.ringId, day, goal, active},
+    history.valuesByDay.get(day) ?? 0,
+  );
 }

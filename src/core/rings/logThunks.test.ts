@@ -3,6 +3,7 @@ import {seedRing} from '../../../test/support/seedRings';
 import {startTestStore} from '../../../test/support/startTestStore';
 import {importDeviceEvents, logAmount, undoEntry} from './logThunks';
 import {selectRingProgress} from './ringSelectors';
+import {updateRing} from './ringThunks';
 
 let app;
 
@@ -118,6 +119,32 @@ describe('logAmount', () => {
     app = await startTestStore(app.services);
 
     expect(getProgress().today.value).toBe(10);
+  });
+
+  it.each([[[10]], [[10, -10]], [[50, 10]], [[60, -5]], [[60, -20, 5]]])(
+    'holds the same progress after logs of %j as a relaunch loads',
+    async amounts => {
+      await app.moveToDay('2026-12-31');
+      await Promise.all(
+        amounts.map(amount => app.dispatch(logAmount('pushups', amount))),
+      );
+      const progress = getProgress();
+
+      app = await startTestStore(app.services);
+
+      expect(getProgress()).toEqual(progress);
+    },
+  );
+
+  it('judges completion by a goal edit that was queued just before', async () => {
+    await app.moveToDay('2026-12-31');
+
+    await Promise.all([
+      app.dispatch(updateRing('pushups', {goal: 10})),
+      app.dispatch(logAmount('pushups', 10)),
+    ]);
+
+    expect(getProgress().streak.current).toBe(1);
   });
 
   it('leaves the value unchanged when the commit fails', async () => {

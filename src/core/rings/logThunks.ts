@@ -3,12 +3,17 @@ import {getDaySum} from '../../database/dayValueRepository';
 import {recordProcessedEvents} from '../../database/processedEventRepository';
 import {canUndoEntry, computeLogDelta} from '../../domain/logging';
 import type {LogEntry, RingEvent} from '../../domain/ringEvent';
-import {commitValueWrite, commitWrite, type WriteThunk} from './commitWrite';
+import {
+  commitLogWrite,
+  commitValueWrite,
+  commitWrite,
+  type WriteThunk,
+} from './commitWrite';
 import {createPhoneEvent} from './createPhoneEvent';
 
 /** Adds `amount` to a daily ring's value for today. A negative `amount` stops at 0. */
 export function logAmount(ringId: string, amount: number): WriteThunk {
-  return commitValueWrite(ringId, async (transaction, now) => {
+  return commitLogWrite(ringId, async (transaction, now) => {
     const entrySum = await getDaySum(transaction, ringId, now.day);
     const delta = computeLogDelta(entrySum, amount);
     if (delta !== 0) {
