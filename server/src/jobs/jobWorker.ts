@@ -8,7 +8,8 @@ import {JOB_NAMES} from './jobQueue';
 import type {JobData, JobName} from './jobQueue';
 
 const POLL_INTERVAL_MS = 1000;
-const BATCH_SIZE = 50;
+// A batch runs concurrently, so a larger one delays requests that need a database connection.
+const BATCH_SIZE = 8;
 
 const JOB_HANDLERS: {
   [Name in JobName]: (
